@@ -1,0 +1,32 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+
+/** Drafts by id. They stay on the device and outside every total. */
+const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: {},
+  reducers: {
+    draftsAdded(drafts, action) {
+      for (const draft of action.payload) {
+        drafts[draft.id] = draft;
+      }
+    },
+    draftChanged(drafts, action) {
+      if (drafts[action.payload.id]) {
+        Object.assign(drafts[action.payload.id], action.payload);
+      }
+    },
+    draftRemoved(drafts, action) {
+      delete drafts[action.payload];
+    },
+  },
+});
+
+export const { draftsAdded, draftChanged, draftRemoved } = draftsSlice.actions;
+export const draftsReducer = draftsSlice.reducer;
+
+export const selectDraft = (state, draftId) => state.drafts[draftId];
+
+/** Each draft has a `date`; `entryId` is set when it edits an existing entry. */
+export const selectDrafts = createSelector([state => state.drafts], drafts =>
+  Object.values(drafts),
+);
