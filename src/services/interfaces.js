@@ -64,8 +64,36 @@
  */
 
 /**
+ * Local notifications. No title or body names a client or project.
+ *
+ * @typedef {object} TimerNotification
+ * @property {string} id
+ * @property {string} entryId
+ * @property {string} title
+ * @property {string} body
+ * @property {'running' | 'paused' | 'needsReview'} status Selects the buttons.
+ * @property {number | null} chronometerStartMs Null unless status is `running`.
+ *
+ * @typedef {object} Reminder
+ * @property {string} id
+ * @property {string} projectId
+ * @property {string} title
+ * @property {string} body
+ * @property {number} fireAtMs Must be in the future.
+ *
+ * @typedef {{ actionId: 'pause' | 'resume' | 'stop', entryId: string }} TimerAction
+ *
  * @typedef {object} Notifications
- * @property {() => Promise<void>} cancelAll
+ * @property {() => Promise<string[]>} listIds The ids that are displayed or scheduled.
+ * @property {(notification: TimerNotification) => Promise<void>} showTimer
+ * @property {(reminder: Reminder) => Promise<void>} scheduleReminder
+ * @property {(ids: string[]) => Promise<void>} cancel
+ * @property {(handler: (action: TimerAction) => Promise<void>) => void} setTimerActionHandler
+ *   In the background, the app keeps running until the handler's promise settles.
+ * @property {(listener: (projectId: string) => void) => () => void} addProjectOpenListener
+ *   Reports each tapped reminder. A tap that came before any listener, such as
+ *   the one that launched the app, goes to the first listener. The project may
+ *   no longer exist. Returns the function that removes the listener.
  */
 
 /**
