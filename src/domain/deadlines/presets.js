@@ -1,0 +1,49 @@
+import { hasServiceDays } from './period';
+
+function createPreset(id, amount, direction, allowsServiceDays = false) {
+  return { id, amount, direction, allowsServiceDays };
+}
+
+function createServicePreset(id, amount) {
+  return createPreset(id, amount, 'after', true);
+}
+
+/** Common day periods. `locales/en/deadlines.json` holds the title, trigger and rule of each id. */
+export const PRESETS = [
+  createPreset('serveComplaint', 90, 'after'),
+  createPreset('answerComplaint', 21, 'after'),
+  createPreset('answerAfterWaiver', 60, 'after'),
+  createPreset('answerAfterWaiverAbroad', 90, 'after'),
+  createServicePreset('answerCounterclaim', 21),
+  createPreset('amendPleading', 21, 'after'),
+  createServicePreset('answerAmendedPleading', 14),
+  createPreset('initialDisclosures', 14, 'after'),
+  createServicePreset('discoveryResponses', 30),
+  createServicePreset('objectToMagistrate', 14),
+  createPreset('summaryJudgment', 30, 'after'),
+  createPreset('feeMotion', 14, 'after'),
+  createPreset('postTrialMotions', 28, 'after'),
+  createPreset('noticeOfAppeal', 30, 'after'),
+  createPreset('noticeOfAppealFederalParty', 60, 'after'),
+  createPreset('serveMotion', 14, 'before'),
+  createPreset('discoveryConference', 21, 'before'),
+  createPreset('expertDisclosures', 90, 'before'),
+  createPreset('pretrialDisclosures', 30, 'before'),
+];
+
+/**
+ * Returns the inputs that preset sets. A method that adds days is reset where
+ * they do not apply, so that they cannot return when the period is edited.
+ */
+export function getPresetInputs(preset, serviceMethod) {
+  const { id, amount, direction, allowsServiceDays } = preset;
+  const resetsService = !allowsServiceDays && hasServiceDays(serviceMethod);
+  return {
+    presetId: id,
+    amount,
+    unit: 'days',
+    direction,
+    allowsServiceDays,
+    serviceMethod: resetsService ? 'electronic' : serviceMethod,
+  };
+}
