@@ -1,22 +1,35 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { refreshDateAndLocale } from './device/deviceThunks';
-import { storageLoaded } from './persistence/storageSlice';
+import { startNotificationListeners } from './notifications/notificationListeners';
+import { createPersistence } from './persistence/createPersistence';
+import { startStorageListeners } from './persistence/storageListeners';
+import { loadStorage } from './persistence/storageThunks';
 import { rootReducer } from './rootReducer';
+import { startSyncListeners } from './sync/syncListeners';
 
-/** Creates the store and starts reading storage. services is the `extra` of thunks and listeners. */
+/** Creates the store and starts reading storage. Thunks and listeners receive services as `extra`. */
 export function createAppStore(services) {
-  const listenerMiddleware = createListenerMiddleware({ extra: services });
+  const persistence = createPersistence({
+    storage: services.storage,
+    rootReducer,
+    dispatch: action => store.dispatch(action),
+  });
+  const extra = { ...services, persistence };
+  const { middleware, startListening } = createListenerMiddleware({ extra });
   const store = configureStore({
-    reducer: rootReducer,
+    reducer: persistence.reducer,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: { extraArgument: services },
+        thunk: { extraArgument: extra },
         // Both checks walk every entry on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).prepend(listenerMiddleware.middleware),
+      }).prepend(middleware),
   });
+  startStorageListeners(startListening);
+  startSyncListeners(startListening);
+  startNotificationListeners(startListening);
   store.dispatch(refreshDateAndLocale());
-  store.dispatch(storageLoaded());
+  store.dispatch(loadStorage());
   return store;
 }

@@ -2,13 +2,13 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { calculationsReducer } from './calculations/calculationsSlice';
 import { deviceReducer } from './device/deviceSlice';
 import { draftsReducer } from './drafts/draftsSlice';
-import { storageReducer } from './persistence/storageSlice';
+import { storageErased, storageReducer } from './persistence/storageSlice';
 import { recordsReducer } from './records/recordsReducer';
 import { reviewReducer } from './review/reviewSlice';
 import { settingsReducer } from './settings/settingsSlice';
 import { syncReducer } from './sync/syncSlice';
 
-export const rootReducer = combineReducers({
+const combinedReducer = combineReducers({
   records: recordsReducer,
   drafts: draftsReducer,
   calculations: calculationsReducer,
@@ -18,3 +18,11 @@ export const rootReducer = combineReducers({
   device: deviceReducer,
   storage: storageReducer,
 });
+
+export function rootReducer(state, action) {
+  // These two slices describe the phone, not the user's data.
+  const keptState = storageErased.match(action)
+    ? { device: state.device, storage: state.storage }
+    : state;
+  return combinedReducer(keptState, action);
+}
