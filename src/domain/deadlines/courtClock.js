@@ -5,6 +5,7 @@
  * the device's time zone.
  */
 import { millisecondsInHour } from 'date-fns/constants';
+import { isCalendarDate } from '../dates/calendarDate';
 import {
   getRuleDate,
   isRuleInEffect,
@@ -13,6 +14,7 @@ import {
 } from './dateRules';
 import { getYear } from './holidays';
 
+const COURT_TIME_PATTERN = /^\d{4}-\d{2}-\d{2}T([01]\d|2[0-3]):[0-5]\d$/;
 const STATES_WITHOUT_DAYLIGHT_SAVING = ['AZ', 'GU', 'HI', 'MP', 'PR', 'VI'];
 const INDIANA_FIRST_DAYLIGHT_SAVING_YEAR = 2006;
 
@@ -56,6 +58,14 @@ export function getDatePart(courtTime) {
 /** Returns `HH:mm`, or an empty string when courtTime is only a date. */
 export function getTimePart(courtTime) {
   return courtTime.slice(11);
+}
+
+export function isCourtTime(value) {
+  return (
+    typeof value === 'string' &&
+    COURT_TIME_PATTERN.test(value) &&
+    isCalendarDate(getDatePart(value))
+  );
 }
 
 function addClockHours(courtTime, hourCount) {

@@ -1,8 +1,8 @@
 /** The inputs of a calculation, and what follows from them directly. */
 import pickBy from 'lodash-es/pickBy';
-import { addCalendarDays, isCalendarDate } from '../dates/calendarDate';
+import { addCalendarDays } from '../dates/calendarDate';
 import { validateDeadlineAmount } from '../records/validation';
-import { addElapsedHours, getDatePart } from './courtClock';
+import { addElapsedHours, getDatePart, isCourtTime } from './courtClock';
 import { getYear } from './holidays';
 
 export const UNITS = ['days', 'hours'];
@@ -18,7 +18,6 @@ export const SERVICE_DAY_COUNT = 3;
 export const TRIGGER_YEARS = { firstYear: 1950, lastYear: 2199 };
 
 const METHODS_WITH_SERVICE_DAYS = ['mail', 'clerk', 'consented'];
-const COURT_TIME_PATTERN = /^\d{4}-\d{2}-\d{2}T([01]\d|2[0-3]):[0-5]\d$/;
 
 export function getSign({ direction }) {
   return direction === 'after' ? 1 : -1;
@@ -54,10 +53,7 @@ export function getPeriodEnd(input) {
 }
 
 function checkTrigger(triggerAt) {
-  if (
-    !COURT_TIME_PATTERN.test(triggerAt) ||
-    !isCalendarDate(getDatePart(triggerAt))
-  ) {
+  if (!isCourtTime(triggerAt)) {
     return { code: 'invalidDate' };
   }
   const year = getYear(triggerAt);
