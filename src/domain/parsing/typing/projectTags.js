@@ -1,0 +1,164 @@
+import uniq from 'lodash-es/uniq';
+import { LIMITS } from '../../records/validation';
+import { isPrefixPosition } from '../../triggerWords/findTriggerWords';
+import { NO_PROJECT } from '../draft';
+import { findLabelMatches } from '../names/labelMatches';
+import { isOpenProject } from '../names/nameIndex';
+import { getExactKey, getWordKey } from '../names/nameKeys';
+import { tokenize } from '../tokens';
+
+// A client's name and a project's name, with quotes and a separator.
+const MAX_TAG_LENGTH = 2 * LIMITS.nameLength + 4;
+const DOUBLE_QUOTES = '"“”';
+const SINGLE_QUOTES = "'‘’";
+
+function createMatch(projects, clientIds = []) {
+  const candidates = uniq(projects.filter(isOpenProject));
+  const allClientIds = uniq([
+    ...clientIds,
+    ...candidates.map(project => project.clientId),
+  ]);
+  return {
+    ...NO_PROJECT,
+    project: candidates.length === 1 ? candidates[0] : null,
+    clientId: allClientIds.length === 1 ? allClientIds[0] : null,
+    candidates,
+  };
+}
+
+/** Lists `{ end, labels }` for each run of tokens from start that is a whole label, longest first. */
+function listWholeLabels(tokens, start, nameIndex) {
+  const runs = [];
+  let key = '';
+  for (let index = start; index < tokens.length; index += 1) {
+    key += getWordKey(tokens[index]);
+    const labels = nameIndex.labelsByCompactKey.get(key);
+    if (labels) {
+      runs.unshift({ end: index + 1, labels });
+    }
+  }
+  return runs.filter(({ end }) => !/^-?$/.test(tokens[end]?.gap ?? ' '));
+}
+
+function listOpenProjects(labels, isClientLabel) {
+  return labels
+    .filter(label => (label.kind === 'client') === isClientLabel)
+    .flatMap(label => label.projects)
+    .filter(isOpenProject);
+}
+
+/** Matches the longest whole name at the start of tokens: a project, a client, or a client and its project. */
+function matchWholeName(tokens, nameIndex) {
+  for (const { end, labels } of listWholeLabels(tokens, 0, nameIndex)) {
+    const clientProjects = listOpenProjects(labels, true);
+    for (const next of listWholeLabels(tokens, end, nameIndex)) {
+      const projects = listOpenProjects(next.labels, false).filter(project =>
+        clientProjects.includes(project),
+      );
+      if (projects.length > 0) {
+        return { end: next.end, projectMatch: createMatch(projects) };
+      }
+    }
+    const projects = listOpenProjects(labels, false);
+    const clientIds = labels.flatMap(label => label.clientIds);
+    if (projects.length > 0) {
+      return { end, projectMatch: createMatch(projects) };
+    }
+    if (clientIds.length > 0) {
+      return { end, projectMatch: createMatch(clientProjects, clientIds) };
+    }
+  }
+  return null;
+}
+
+/** Matches a name that is no whole label: a unique part of one selects its project, and a similar one is offered. */
+function matchPartialName(name, nameIndex) {
+  const tokens = tokenize(name);
+  const matches =
+    findLabelMatches(tokens, nameIndex).find(
+      ({ start, end }) => start === 0 && end === tokens.length,
+    )?.matches ?? [];
+  const getProjects = match => match.label.projects;
+  const exactMatch = createMatch(
+    matches.filter(match => match.similarity === 1).flatMap(getProjects),
+  );
+  if (exactMatch.project) {
+    return { projectMatch: exactMatch, isUncertain: true };
+  }
+  const { candidates } = createMatch(matches.flatMap(getProjects));
+  return {
+    projectMatch: { ...NO_PROJECT, candidates, unmatchedName: name },
+    isUnknown: true,
+  };
+}
+
+function readQuotedName(text, quotes, nameIndex) {
+  const quotedNames = [];
+  for (let index = 2; index < text.length; index += 1) {
+    if (quotes.includes(text[index]) && !/\w/.test(text[index + 1] ?? '')) {
+      quotedNames.push({ name: text.slice(1, index), length: index + 1 });
+    }
+  }
+  // A name can contain quotes, so any closing quote may be the one that ends it.
+  for (const { name, length } of [...quotedNames].reverse()) {
+    const projects = nameIndex.projectsByExactKey.get(getExactKey(name));
+    if (projects) {
+      return { length, projectMatch: createMatch(projects) };
+    }
+  }
+  if (quotedNames.length === 0) {
+    return null;
+  }
+  const [{ name, length }] = quotedNames;
+  const tokens = tokenize(name);
+  const wholeName = matchWholeName(tokens, nameIndex);
+  return wholeName?.end === tokens.length
+    ? { length, projectMatch: wholeName.projectMatch }
+    : { length, ...matchPartialName(name, nameIndex) };
+}
+
+function readUnquotedName(text, nameIndex) {
+  const [untaggedText] = text.split(/\s[@;]|\s#\D|\n/, 1);
+  const tokens = tokenize(untaggedText);
+  if (tokens.length === 0 || /\s/.test(tokens[0].gap)) {
+    return null;
+  }
+  const wholeName = matchWholeName(tokens, nameIndex);
+  if (wholeName) {
+    const { end } = tokens[wholeName.end - 1];
+    const closesBracket = text[end] === ')' && text.slice(0, end).includes('(');
+    return {
+      length: closesBracket ? end + 1 : end,
+      projectMatch: wholeName.projectMatch,
+    };
+  }
+  const wordEnd = tokens.findIndex(
+    (token, index) => index > 0 && !token.isJoined,
+  );
+  const length = tokens[(wordEnd === -1 ? tokens.length : wordEnd) - 1].end;
+  return { length, ...matchPartialName(text.slice(0, length), nameIndex) };
+}
+
+/** @returns {{ type: 'project', start, end, projectMatch, isUncertain?, isUnknown? }[]} */
+export function findProjectTags(text, nameIndex) {
+  const tags = [];
+  for (const { index } of text.matchAll(/@(?=[^\s@])/g)) {
+    const previousEnd = tags[tags.length - 1]?.end ?? 0;
+    if (index < previousEnd || !isPrefixPosition(text, index)) {
+      continue;
+    }
+    const nameText = text.slice(index + 1, index + 1 + MAX_TAG_LENGTH);
+    const quotes = [DOUBLE_QUOTES, SINGLE_QUOTES].find(characters =>
+      characters.includes(nameText[0]),
+    );
+    const name =
+      (quotes && readQuotedName(nameText, quotes, nameIndex)) ??
+      readUnquotedName(nameText, nameIndex);
+    if (name) {
+      const { length, ...match } = name;
+      const end = index + 1 + length;
+      tags.push({ ...match, type: 'project', start: index, end });
+    }
+  }
+  return tags;
+}

@@ -1,0 +1,42 @@
+import { createWordSet } from '../phrases';
+
+/** Words inside a name that a speaker may drop or add. */
+export const LINK_WORDS = createWordSet(
+  'the of and v in re for to at on et al',
+);
+
+/** Words of a name that do not tell it from other names. */
+export const GENERIC_NAME_WORDS = createWordSet(`
+  co corp inc llc llp lp ltd plc pllc pc pa gmbh sa na jr sr mr mrs ms dr
+  project matter case file
+`);
+
+/** Maps each spelling to the one under which names are indexed. */
+export const NAME_SPELLINGS = new Map([
+  ['vs', 'v'],
+  ['versus', 'v'],
+  ['verses', 'v'],
+  ['vee', 'v'],
+  ['company', 'co'],
+  ['corporation', 'corp'],
+  ['incorporated', 'inc'],
+  ['limited', 'ltd'],
+  ['brothers', 'bros'],
+  ['saint', 'st'],
+  ['street', 'st'],
+  ['avenue', 'ave'],
+  ['road', 'rd'],
+  ['boulevard', 'blvd'],
+  ['mount', 'mt'],
+  ['fort', 'ft'],
+  ['doctor', 'dr'],
+  ['mister', 'mr'],
+  ['junior', 'jr'],
+  ['senior', 'sr'],
+  ['department', 'dept'],
+  ['association', 'assn'],
+  ['international', 'intl'],
+]);
+
+/** Spoken punctuation inside a matter number. */
+export const NUMBER_SEPARATORS = createWordSet('dash hyphen slash dot');
