@@ -6,6 +6,7 @@ import { storageErased, storageReducer } from './persistence/storageSlice';
 import { recordsReducer } from './records/recordsReducer';
 import { reviewReducer } from './review/reviewSlice';
 import { settingsReducer } from './settings/settingsSlice';
+import { syncActivityReducer } from './sync/syncActivitySlice';
 import { syncReducer } from './sync/syncSlice';
 
 const combinedReducer = combineReducers({
@@ -14,6 +15,7 @@ const combinedReducer = combineReducers({
   calculations: calculationsReducer,
   settings: settingsReducer,
   sync: syncReducer,
+  syncActivity: syncActivityReducer,
   review: reviewReducer,
   device: deviceReducer,
   storage: storageReducer,

@@ -1,0 +1,107 @@
+/**
+ * A backup is `{ format, version, createdAt, clients, projects, entries,
+ * triggerWords, calculations, drafts, settings }`, tombstones included.
+ */
+import attempt from 'lodash-es/attempt';
+import isPlainObject from 'lodash-es/isPlainObject';
+import pick from 'lodash-es/pick';
+import { isValidCalculation } from '../deadlines/calculation';
+import { SUPPORTED_LOCALES } from '../settings/locales';
+import {
+  hasFields,
+  isBoolean,
+  isDate,
+  isDuration,
+  isId,
+  isListOf,
+  isOneOf,
+  isOptional,
+  isString,
+  isTimestamp,
+} from '../sync/fieldValidators';
+import { COLLECTION_NAMES, toRecordLists } from '../sync/recordLists';
+import { areValidRecordLists } from '../sync/validateRecordLists';
+
+export const MAX_BACKUP_MEGABYTES = 100;
+
+const BACKUP_FORMAT = 'hoursay-backup';
+const BACKUP_VERSION = 1;
+
+// The format comes first, so a truncated backup can be told from a foreign file.
+const BACKUP_PREFIX_PATTERN = new RegExp(
+  `^\\s*\\{\\s*"format"\\s*:\\s*"${BACKUP_FORMAT}"`,
+);
+
+const SETTING_VALIDATORS = {
+  roundingMin: isOneOf(6, 15),
+  defaultBillable: isBoolean,
+  themeMode: isOneOf('system', 'light', 'dark'),
+  locale: isOneOf(null, ...SUPPORTED_LOCALES),
+  weekStartsOn: isOneOf(null, 0, 1, 2, 3, 4, 5, 6),
+  dailyGoalMin: isOptional(isDuration),
+  remindersEnabled: isBoolean,
+  courtState: isOptional(isString),
+  closures: isListOf(isDate),
+};
+const SETTING_NAMES = Object.keys(SETTING_VALIDATORS);
+
+const hasValidDeviceData = hasFields({
+  createdAt: isTimestamp,
+  settings: hasFields(SETTING_VALIDATORS),
+  calculations: isListOf(
+    calculation => isValidCalculation(calculation) && isId(calculation.id),
+  ),
+  drafts: isListOf(
+    hasFields({
+      id: isId,
+      date: isDate,
+      narrative: isString,
+      projectId: isOptional(isId),
+      durationMin: isOptional(Number.isFinite),
+    }),
+  ),
+});
+
+export function serializeBackup(
+  { records, calculations, drafts, settings },
+  nowMs,
+) {
+  return JSON.stringify({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    createdAt: new Date(nowMs).toISOString(),
+    ...toRecordLists(records),
+    calculations: Object.values(calculations),
+    drafts: Object.values(drafts),
+    settings: pick(settings, SETTING_NAMES),
+  });
+}
+
+/**
+ * @returns `{ backup: { createdAt, recordLists, calculations, drafts, settings } }`,
+ *   or `{ errorCode }` with `foreign`, `damaged` or `newerVersion`.
+ */
+export function parseBackup(text) {
+  const content = attempt(JSON.parse, text);
+  if (!isPlainObject(content) || content.format !== BACKUP_FORMAT) {
+    const isTruncated = BACKUP_PREFIX_PATTERN.test(text);
+    return { errorCode: isTruncated ? 'damaged' : 'foreign' };
+  }
+  if (Number.isInteger(content.version) && content.version > BACKUP_VERSION) {
+    return { errorCode: 'newerVersion' };
+  }
+  if (
+    content.version !== BACKUP_VERSION ||
+    !hasValidDeviceData(content) ||
+    !areValidRecordLists(content)
+  ) {
+    return { errorCode: 'damaged' };
+  }
+  return {
+    backup: {
+      ...pick(content, ['createdAt', 'calculations', 'drafts']),
+      recordLists: pick(content, COLLECTION_NAMES),
+      settings: pick(content.settings, SETTING_NAMES),
+    },
+  };
+}
