@@ -31,10 +31,9 @@ export function saveRecords(changesByCollection) {
       (changesList, collectionName) =>
         changesList.map(changes => {
           const record = findRecord(records, collectionName, changes.id);
-          const fields = record
-            ? changes
-            : { ...RECORD_DEFAULTS[collectionName], ...changes };
-          return applyChanges(record, fields, nowMs);
+          // Defaults also complete a tombstone that was reduced to a marker.
+          const fields = { ...RECORD_DEFAULTS[collectionName], ...record };
+          return applyChanges(fields, changes, nowMs);
         }),
     );
     dispatch(recordsSaved(savedRecords));

@@ -1,0 +1,27 @@
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Presses the visible button whose accessible name contains name, or matches it when it is a RegExp. */
+export function pressButton(page, name) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+/** Picks `YYYY-MM-DD` or `HH:mm` in an open date picker dialog. */
+export async function pickDate(page, value) {
+  await page.getByLabel(/^Pick (date|time)$/).fill(value);
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: 'Done' })
+    .click();
+}
+
+/** Drags locator horizontally by distance points; a negative distance is leftward. */
+export async function swipe(page, locator, distance) {
+  const { x, y, width, height } = await locator.boundingBox();
+  const startX = x + width / 2 - distance / 2;
+  await page.mouse.move(startX, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(startX + distance, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+}

@@ -1,0 +1,3 @@
+export const scenes = [
+  { name: 'storage-unreadable', controls: { storageFault: 'read' } },
+];

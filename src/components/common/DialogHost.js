@@ -1,0 +1,18 @@
+import { useCurrentDialog } from '../../context/DialogContext';
+import { Dialog } from './Dialog';
+
+/** Renders the dialog that useDialog opened. */
+export function DialogHost() {
+  const dialog = useCurrentDialog();
+  if (!dialog) {
+    return null;
+  }
+  const { answer, ...dialogProps } = dialog;
+  return (
+    <Dialog
+      {...dialogProps}
+      onConfirm={() => answer(true)}
+      onCancel={() => answer(false)}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { validateProjectForm } from '../../domain/projects/projectForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import {
+  selectClients,
+  selectProjects,
+} from '../../store/projects/projectSelectors';
+import { saveProjectForm } from '../../store/projects/saveProjectForm';
+import { Button } from '../common/Button';
+import { FormTextField } from '../common/FormTextField';
+import { SheetPage } from '../common/SheetPage';
+import { ClientNameField } from './ClientNameField';
+
+/** A sheet page that creates a project, and its client when that is new. */
+export function NewProjectPage({
+  initialName = '',
+  initialClientName = '',
+  submitTitle,
+  onCreate,
+  onBack,
+}) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const clients = useSelector(selectClients);
+  const projects = useSelector(selectProjects);
+  const { control, handleSubmit, setFocus, formState } = useValidatedForm({
+    defaultValues: { name: initialName, clientName: initialClientName },
+    validate: values => validateProjectForm(values, { clients, projects }),
+  });
+  const submitForm = handleSubmit(values =>
+    onCreate(dispatch(saveProjectForm(values))),
+  );
+
+  return (
+    <SheetPage
+      title={t('review.picker.newProject')}
+      onBack={onBack}
+      footer={
+        <Button
+          title={submitTitle ?? t('review.picker.create')}
+          isDisabled={formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('review.picker.projectName')}
+        placeholder={t('review.picker.projectNamePlaceholder')}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('clientName')}
+      />
+      <ClientNameField
+        control={control}
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+    </SheetPage>
+  );
+}

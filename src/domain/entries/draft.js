@@ -1,0 +1,100 @@
+/**
+ * A draft is an entry under review. Its mode says what Save does:
+ *
+ * | Mode | Save |
+ * | --- | --- |
+ * | `create` | Adds an entry |
+ * | `edit` | Changes the saved entry with id entryId |
+ * | `editTimer` | Changes a timer, which keeps its state |
+ * | `stopTimer` | Stops a timer at the reviewed duration |
+ */
+import pick from 'lodash-es/pick';
+import { validateEntry } from '../records/validation';
+
+const EDITABLE_FIELDS = [
+  'projectId',
+  'date',
+  'durationMin',
+  'narrative',
+  'explicitBillable',
+];
+
+const BLANK_DRAFT = {
+  mode: 'create',
+  entryId: null,
+  source: 'text',
+  sourceText: '',
+  spans: [],
+  projectId: null,
+  clientId: null,
+  candidateProjectIds: [],
+  unmatchedName: null,
+  shouldRememberName: false,
+  date: null,
+  durationMin: null,
+  narrative: '',
+  expandedSpans: [],
+  explicitBillable: null,
+  triggerBillable: null,
+  startsTimer: false,
+  uncertainFields: [],
+  warnings: [],
+};
+
+/** Returns a draft whose `initial` holds its first values, to detect edits. */
+export function createDraft(id, fields) {
+  const draft = {
+    ...BLANK_DRAFT,
+    ...pick(fields, Object.keys(BLANK_DRAFT)),
+    id,
+  };
+  return { ...draft, initial: pick(draft, EDITABLE_FIELDS) };
+}
+
+/** Returns the draft fields of one result of the entry parser, with the part of inputText that produced it. */
+export function getParsedFields(parsedDraft, inputText) {
+  const { start, end } = parsedDraft.sourceRange;
+  const spans = parsedDraft.spans
+    .filter(span => span.start >= start && span.end <= end)
+    .map(span => ({
+      type: span.type,
+      start: span.start - start,
+      end: span.end - start,
+    }));
+  return { ...parsedDraft, sourceText: inputText.slice(start, end), spans };
+}
+
+/** Returns the draft fields that copy entry. */
+export function getEntryFields(entry) {
+  return {
+    ...pick(entry, ['projectId', 'date', 'durationMin', 'narrative']),
+    explicitBillable: entry.billable,
+  };
+}
+
+export function isDraftEdited(draft) {
+  return EDITABLE_FIELDS.some(field => draft[field] !== draft.initial[field]);
+}
+
+/** True when the draft holds words or edits that the user would have to enter again. */
+export function hasUserInput(draft) {
+  return draft.sourceText !== '' || isDraftEdited(draft);
+}
+
+/** Returns the errors that prevent a timer; project is undefined when none is chosen or it was deleted. */
+export function validateTimerDraft(draft, project) {
+  return validateEntry({
+    ...draft,
+    projectId: project?.id,
+    durationMin: Math.ceil(draft.durationMin ?? 0),
+  });
+}
+
+/** Returns the errors that prevent Save. */
+export function validateDraft(draft, project) {
+  const errors = validateTimerDraft(draft, project);
+  const needsDuration = draft.mode !== 'editTimer' && !draft.durationMin;
+  return needsDuration
+    ? { ...errors, durationMin: { code: 'durationRequired' } }
+    : errors;
+}

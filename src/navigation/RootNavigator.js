@@ -1,0 +1,75 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { useTheme } from '../context/ThemeContext';
+import { selectSettings } from '../store/settings/settingsSlice';
+import { DEADLINE_ROUTES } from './routes/deadlineRoutes';
+import { IMPORT_ROUTES } from './routes/importRoutes';
+import { PROJECT_ROUTES } from './routes/projectRoutes';
+import { REPORT_ROUTES } from './routes/reportRoutes';
+import { SETTINGS_ROUTES } from './routes/settingsRoutes';
+import { SYNC_ROUTES } from './routes/syncRoutes';
+import { TabNavigator } from './TabNavigator';
+import { useReminderNavigation } from './useReminderNavigation';
+
+const Stack = createNativeStackNavigator();
+
+const ROUTES = {
+  Tabs: TabNavigator,
+  ...PROJECT_ROUTES,
+  ...DEADLINE_ROUTES,
+  ...REPORT_ROUTES,
+  ...IMPORT_ROUTES,
+  ...SYNC_ROUTES,
+  ...SETTINGS_ROUTES,
+};
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+function createNavigationTheme({ colorScheme, colors }) {
+  const { primary, background, text, border, surface } = colors;
+  return {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: {
+      ...DefaultTheme.colors,
+      primary,
+      background,
+      text,
+      border,
+      card: surface,
+    },
+  };
+}
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigationRef = useNavigationContainerRef();
+  const handleReady = useReminderNavigation(navigationRef);
+  const hasSeenWelcome = useSelector(
+    state => selectSettings(state).hasSeenWelcome,
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={handleReady}
+    >
+      <Stack.Navigator
+        initialRouteName={hasSeenWelcome ? 'Tabs' : 'Welcome'}
+        screenOptions={SCREEN_OPTIONS}
+      >
+        {Object.entries(ROUTES).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
