@@ -4,9 +4,9 @@ export function getNextUpdatedAt(previousUpdatedAt, nowMs) {
   return new Date(Math.max(nowMs, minimumMs)).toISOString();
 }
 
-/** Returns the next version of record; one without updatedAt is new. */
+/** Returns the next version of record, or a new record when it has no updatedAt. */
 export function applyChanges(record, changes, nowMs) {
-  const updatedAt = getNextUpdatedAt(record.updatedAt, nowMs);
+  const updatedAt = getNextUpdatedAt(record?.updatedAt, nowMs);
   return {
     createdAt: updatedAt,
     deleted: false,
