@@ -24,7 +24,6 @@
  * @property {() => Promise<string[]>} getAllKeys
  * @property {(keys: string[]) => Promise<Object<string, string | null>>} getMany
  * @property {(valuesByKey: Object<string, string>) => Promise<void>} setMany Atomic.
- * @property {(keys: string[]) => Promise<void>} removeMany
  * @property {() => Promise<void>} clear
  */
 
@@ -40,14 +39,14 @@
  * | `error` | `{ code, text }`, where text is what was heard before the error |
  *
  * Error codes: `permission`, `unsupportedLocale`, `modelMissing`, `interrupted`,
- * `timeout`, `failed`.
+ * `timeout` (30 seconds without a new word), `failed`.
  *
  * @typedef {object} Transcriber
  * @property {() => Promise<boolean>} isAvailable False without an on-device recognizer.
  * @property {(locale: string, options: { hints: string[] }) => Promise<void>} start
  * @property {() => Promise<void>} stop Requests the `final` event.
  * @property {() => Promise<void>} cancel Ends the session without an event.
- * @property {(locale: string) => Promise<void>} downloadModel The remedy for `modelMissing`.
+ * @property {(locale: string) => Promise<void>} downloadModel The remedy for `modelMissing`, which only Android reports.
  * @property {(event: string, listener: Function) => () => void} addListener
  *   Returns the function that removes the listener.
  */
