@@ -3,6 +3,7 @@ import { appForegrounded } from '../device/deviceSlice';
 import { selectTimers } from '../entries/entrySelectors';
 import {
   selectStorageStatus,
+  storageErased,
   storageLoaded,
 } from '../persistence/storageSlice';
 import { selectRemindedProjects } from './notificationSelectors';
@@ -20,7 +21,7 @@ function hasRelevantChange(action, state, previousState) {
 export function startNotificationListeners(startListening) {
   // Refills the reminders, and follows a change of time zone or permission.
   startListening({
-    matcher: isAnyOf(storageLoaded, appForegrounded),
+    matcher: isAnyOf(storageLoaded, storageErased, appForegrounded),
     effect: (action, { dispatch }) =>
       dispatch(updateNotifications({ canPrompt: false })),
   });
