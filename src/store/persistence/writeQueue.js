@@ -1,4 +1,4 @@
-import noop from 'lodash-es/noop';
+import { createTaskQueue } from '../../domain/async/taskQueue';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60000;
@@ -9,16 +9,10 @@ const MAX_RETRY_DELAY_MS = 60000;
  * false when they recover.
  */
 export function createWriteQueue(partitionedStorage, onFailureChanged) {
-  let lastTask = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let latestState = null;
   let failureCount = 0;
   let retryTimeout = null;
-
-  function enqueueTask(task) {
-    const result = lastTask.then(task);
-    lastTask = result.catch(noop);
-    return result;
-  }
 
   function recordSuccess() {
     clearTimeout(retryTimeout);
