@@ -1,5 +1,6 @@
 import { AndroidImportance, AndroidVisibility } from '@notifee/react-native';
 import { i18n } from '../../locales/i18n';
+import { lightPalette } from '../../theme/palettes';
 
 const ACTION_IDS_BY_TIMER_STATUS = {
   running: ['pause', 'stop'],
@@ -9,6 +10,7 @@ const ACTION_IDS_BY_TIMER_STATUS = {
 
 const ANDROID_DEFAULTS = {
   smallIcon: 'ic_notification',
+  color: lightPalette.primary,
   // The text names no client or project, so the lock screen may show it.
   visibility: AndroidVisibility.PUBLIC,
   // `default` opens the app.
