@@ -257,7 +257,7 @@ describe('rule 3: the changed partitions are written in one setMany', () => {
     await jest.advanceTimersByTimeAsync(100);
 
     expect(listWrittenKeys(setMany)).toEqual([
-      ['drafts/0', 'entries/2025-03/0'],
+      ['drafts/0', 'entries/2025-03/0', 'sync/0'],
     ]);
   });
 

@@ -6,9 +6,9 @@
 import groupBy from 'lodash-es/groupBy';
 import isEmpty from 'lodash-es/isEmpty';
 import isPlainObject from 'lodash-es/isPlainObject';
-import mapKeys from 'lodash-es/mapKeys';
 import mapValues from 'lodash-es/mapValues';
 import pick from 'lodash-es/pick';
+import { shallowEqual } from 'react-redux';
 import { EMPTY_RECORD_SET } from '../../domain/records/recordSet';
 
 export const FORMAT_VERSION = 1;
@@ -19,6 +19,7 @@ export const STORED_SLICE_NAMES = ['records', ...WHOLE_SLICE_NAMES];
 
 const COLLECTION_NAMES = ['clients', 'projects', 'triggerWords'];
 const MONTH_PREFIX = 'entries/';
+const EMPTY_PARTITION = {};
 
 // Android cannot read a value over about 2 MB. One UTF-16 code unit takes at
 // most 3 bytes in UTF-8, so a chunk of this length stays under 1 MB.
@@ -38,16 +39,47 @@ export function checkFormatVersion(versionText) {
   }
 }
 
-/** Returns the partitions of state by name, keeping their references. */
-export function splitState(state) {
-  return {
-    ...pick(state, WHOLE_SLICE_NAMES),
-    ...pick(state.records, COLLECTION_NAMES),
-    ...mapKeys(state.records.entries, (month, key) => MONTH_PREFIX + key),
-  };
+function listChangedKeys(previousPartitions, partitions, keys) {
+  return keys.filter(
+    key =>
+      !shallowEqual(
+        previousPartitions[key] ?? EMPTY_PARTITION,
+        partitions[key] ?? EMPTY_PARTITION,
+      ),
+  );
 }
 
-/** The inverse of splitState; a slice without a partition is omitted. */
+function listChangedMonthKeys(previousMonths, months) {
+  if (previousMonths === months) {
+    return [];
+  }
+  const removedKeys = Object.keys(previousMonths).filter(key => !months[key]);
+  return listChangedKeys(previousMonths, months, [
+    ...Object.keys(months),
+    ...removedKeys,
+  ]);
+}
+
+/** Returns `[name, partition]` for each partition that differs from previousState. */
+export function listChangedPartitions(previousState, state) {
+  const { records: previousRecords } = previousState;
+  const { records } = state;
+  return [
+    ...listChangedKeys(previousState, state, WHOLE_SLICE_NAMES).map(name => [
+      name,
+      state[name],
+    ]),
+    ...listChangedKeys(previousRecords, records, COLLECTION_NAMES).map(name => [
+      name,
+      records[name],
+    ]),
+    ...listChangedMonthKeys(previousRecords.entries, records.entries).map(
+      monthKey => [MONTH_PREFIX + monthKey, records.entries[monthKey]],
+    ),
+  ];
+}
+
+/** Returns the stored slices; a whole slice without a partition is omitted. */
 export function joinPartitions(partitionsByName) {
   const months = Object.entries(partitionsByName)
     .filter(([name, month]) => name.startsWith(MONTH_PREFIX) && !isEmpty(month))
