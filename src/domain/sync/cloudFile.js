@@ -4,7 +4,10 @@ import isPlainObject from 'lodash-es/isPlainObject';
 import { isId } from './fieldValidators';
 import { areValidRecordLists } from './validateRecordLists';
 
-export const CLOUD_FILE_VERSION = 1;
+const CLOUD_FILE_VERSION = 1;
+
+// JSON escapes a line break inside a string, so this text cannot occur in a record.
+const MONTH_SEPARATOR = ',\n';
 
 // Keyed by the immutable month or collection, so a save serializes one month again.
 const jsonByPartition = new WeakMap();
@@ -20,12 +23,11 @@ function serializePartition(recordsById) {
   return jsonByPartition.get(recordsById);
 }
 
-function serializeEntries(entriesByMonth) {
+function serializeMonths(entriesByMonth) {
   return Object.keys(entriesByMonth)
     .sort()
     .map(monthKey => serializePartition(entriesByMonth[monthKey]))
-    .filter(Boolean)
-    .join(',');
+    .filter(Boolean);
 }
 
 /**
@@ -34,21 +36,33 @@ function serializeEntries(entriesByMonth) {
  */
 export function serializeCloudFile(recordSet, datasetId) {
   return [
-    `{"version":${CLOUD_FILE_VERSION}`,
-    `"datasetId":${JSON.stringify(datasetId)}`,
-    `"clients":[${serializePartition(recordSet.clients)}]`,
-    `"projects":[${serializePartition(recordSet.projects)}]`,
-    `"entries":[${serializeEntries(recordSet.entries)}]`,
-    `"triggerWords":[${serializePartition(recordSet.triggerWords)}]}`,
-  ].join(',');
+    `{"version":${CLOUD_FILE_VERSION},`,
+    `"datasetId":${JSON.stringify(datasetId)},`,
+    `"clients":[${serializePartition(recordSet.clients)}],`,
+    `"projects":[${serializePartition(recordSet.projects)}],`,
+    '"entries":[',
+    serializeMonths(recordSet.entries).join(MONTH_SEPARATOR),
+    `],"triggerWords":[${serializePartition(recordSet.triggerWords)}]}`,
+  ].join('');
+}
+
+/** Removes each line of json that equals a month of recordSet, as it has nothing to merge. */
+function omitKnownMonths(json, recordSet) {
+  const knownMonths = serializeMonths(recordSet.entries);
+  return json
+    .split(MONTH_SEPARATOR)
+    .filter(line => !knownMonths.includes(line))
+    .join(MONTH_SEPARATOR);
 }
 
 /**
+ * @param recordSet The local records. Months that equal theirs are left out of
+ *   recordLists unparsed, which keeps a sync of ten years from blocking input.
  * @returns `{ status: 'valid', datasetId, recordLists }`, or `{ status }` with
  *   `newerVersion` or `invalid`.
  */
-export function parseCloudFile(json) {
-  const content = attempt(JSON.parse, json);
+export function parseCloudFile(json, recordSet) {
+  const content = attempt(JSON.parse, omitKnownMonths(json, recordSet));
   if (!isPlainObject(content)) {
     return { status: 'invalid' };
   }

@@ -4,16 +4,17 @@ import { SYNC_PROBLEMS } from './syncProblems';
 /**
  * Decides whether a downloaded file may be merged and overwritten.
  * @param file The result of CloudStore.read().
+ * @param options.recordSet The local records.
  * @param options.datasetId The dataset that this device synced with, or null.
  * @param options.canReplaceInvalidFile True once the user has agreed to that.
  * @returns `{ problem }`, or `{ copies }`: the valid parsed copies, the file
  *   before its duplicates.
  */
-export function inspectCloudFile(file, { datasetId, canReplaceInvalidFile }) {
+export function inspectCloudFile(file, { recordSet, datasetId, canReplaceInvalidFile }) {
   if (file === null) {
     return datasetId ? { problem: SYNC_PROBLEMS.fileMissing } : { copies: [] };
   }
-  const parsedCopies = [file.json, ...file.duplicates].map(parseCloudFile);
+  const parsedCopies = [file.json, ...file.duplicates].map(json => parseCloudFile(json, recordSet));
   if (parsedCopies.some(copy => copy.status === 'newerVersion')) {
     return { problem: SYNC_PROBLEMS.newerVersion };
   }

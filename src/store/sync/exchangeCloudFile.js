@@ -45,6 +45,7 @@ function confirmSnapshot({ records, datasetId }, etag) {
 function mergeCloudFile(file, canReplaceInvalidFile) {
   return (dispatch, getState) => {
     const { problem, copies } = inspectCloudFile(file, {
+      recordSet: getState().records,
       datasetId: selectDatasetId(getState()),
       canReplaceInvalidFile,
     });
