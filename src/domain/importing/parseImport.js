@@ -1,0 +1,54 @@
+import memoize from 'lodash-es/memoize';
+import uniq from 'lodash-es/uniq';
+import { chooseDateOrder, readDateText } from './dateText';
+import { checkImportSize } from './importLimits';
+import { readFields } from './readFields';
+import { readRecord } from './readRecord';
+import { resolveRows } from './resolveRows';
+import { splitRows } from './splitRows';
+
+function createRow(
+  { lineNumber, text, layout },
+  { record = null, error = null },
+) {
+  const headerText = layout?.headerText ?? null;
+  const status = error ? 'error' : null;
+  return { lineNumber, text, headerText, status, record, error };
+}
+
+function listIgnoredColumns(sourceRows) {
+  const layouts = uniq(sourceRows.map(row => row.layout));
+  return uniq(layouts.flatMap(layout => layout?.ignoredColumns ?? []));
+}
+
+/**
+ * Reads pasted text into a preview. Nothing is saved.
+ * @param workspace `{ clients, projects, entries, triggerWords, settings, locale }`
+ *   with the visible records, the saved entries and the custom trigger words.
+ *   An optional `preferredDateOrder` applies when the text does not settle the order.
+ * @returns `{ rows, newClients, newProjects, ignoredColumns, dateOrder, refusal }`.
+ *   A row is `{ lineNumber, text, headerText, status, record, error }`, with status
+ *   `valid`, `duplicate` or `error`. dateOrder is the result of
+ *   chooseDateOrder, and refusal that of checkImportSize.
+ */
+export function parseImport(text, workspace) {
+  const refusal = checkImportSize(text);
+  const sourceRows = refusal ? [] : splitRows(text);
+  const fieldsByRow = sourceRows.map(row => row.layout && readFields(row));
+
+  const readDate = memoize(readDateText);
+  const dateReadings = fieldsByRow.map(fields =>
+    readDate(fields?.date || fields?.dueDate || ''),
+  );
+  const dateOrder = chooseDateOrder(dateReadings, workspace);
+
+  const rows = sourceRows.map((row, index) =>
+    createRow(
+      row,
+      readRecord(row, fieldsByRow[index], { readDate, dateOrder }),
+    ),
+  );
+  const { newClients, newProjects } = resolveRows(rows, workspace);
+  const ignoredColumns = listIgnoredColumns(sourceRows);
+  return { rows, newClients, newProjects, ignoredColumns, dateOrder, refusal };
+}
