@@ -10,11 +10,16 @@ import { SYNC_PROBLEMS } from './syncProblems';
  * @returns `{ problem }`, or `{ copies }`: the valid parsed copies, the file
  *   before its duplicates.
  */
-export function inspectCloudFile(file, { recordSet, datasetId, canReplaceInvalidFile }) {
+export function inspectCloudFile(
+  file,
+  { recordSet, datasetId, canReplaceInvalidFile },
+) {
   if (file === null) {
     return datasetId ? { problem: SYNC_PROBLEMS.fileMissing } : { copies: [] };
   }
-  const parsedCopies = [file.json, ...file.duplicates].map(json => parseCloudFile(json, recordSet));
+  const parsedCopies = [file.json, ...file.duplicates].map(json =>
+    parseCloudFile(json, recordSet),
+  );
   if (parsedCopies.some(copy => copy.status === 'newerVersion')) {
     return { problem: SYNC_PROBLEMS.newerVersion };
   }
