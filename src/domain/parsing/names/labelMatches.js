@@ -4,6 +4,7 @@ import { getWordKey, listReadings } from './nameKeys';
 import {
   MIN_SIMILARITY,
   appendToMap,
+  getSoundKey,
   scoreSimilarity,
   shortlistWords,
 } from './similarWords';
@@ -19,8 +20,23 @@ import {
  * @property {number} similarity The mean over the matched words; 1 is exact.
  */
 
+// Any two short words sound like some name, so joined words must also be spelled like it.
+const MIN_JOINED_SIMILARITY = 0.75;
+
+/** "Call away" is "Calloway", but "conversion I" is not a misheard "conversion". */
+function isSimilarWhenJoined(partKeys, word, similarity) {
+  const sound = getSoundKey(word);
+  return (
+    similarity >= MIN_JOINED_SIMILARITY &&
+    [partKeys.slice(1), partKeys.slice(0, -1)].every(
+      keys => getSoundKey(keys.join('')) !== sound,
+    )
+  );
+}
+
 /** Returns `{ word, similarity }` for each indexed word that key may stand for. */
-function lookUpWord(nameIndex, key, tokenCount) {
+function lookUpWord(nameIndex, key, partKeys) {
+  const tokenCount = partKeys.length;
   const words = nameIndex.postingsByWord.has(key)
     ? [{ word: key, similarity: 1 }]
     : [];
@@ -31,8 +47,11 @@ function lookUpWord(nameIndex, key, tokenCount) {
     isSoundOnly: tokenCount > 1,
   }).forEach((soundsSame, word) => {
     const similarity = scoreSimilarity(key, word, soundsSame);
-    // Any two short words sound like some name, so joined words must also be spelled alike.
-    if (similarity >= (tokenCount > 1 ? 0.75 : MIN_SIMILARITY)) {
+    const isSimilar =
+      tokenCount > 1
+        ? isSimilarWhenJoined(partKeys, word, similarity)
+        : similarity >= MIN_SIMILARITY;
+    if (isSimilar) {
       words.push({ word, similarity });
     }
   });
@@ -99,7 +118,11 @@ function matchWords(tokens, nameIndex) {
   const matchesByEnd = [];
   for (let start = 0; start < tokens.length; start += 1) {
     for (const { key, end } of listReadings(tokens, wordKeys, start)) {
-      for (const found of lookUpWord(nameIndex, key, end - start)) {
+      for (const found of lookUpWord(
+        nameIndex,
+        key,
+        wordKeys.slice(start, end),
+      )) {
         const hit = { start, end, similarity: found.similarity };
         matchesByEnd[end] ??= new Map();
         nameIndex.postingsByWord.get(found.word).forEach(posting => {

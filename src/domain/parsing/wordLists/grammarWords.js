@@ -6,9 +6,21 @@ export const ABBREVIATIONS = createWordSet(`
   jan feb mar apr jun jul aug sep sept oct nov dec approx
 `);
 
-export const HESITATIONS = createWordSet(`
-  um umm ummm uh uhh uhm er erm ah ahh eh hmm hm mm mmm
-`);
+export const HESITATIONS = createPhraseSet([
+  'um|umm|ummm|uh|uhh|uhm|er|erm|ah|ahh|eh|hm|hmm|mm|mmm',
+  'you know',
+  'lets see',
+  'let me see|think',
+]);
+
+/** After one of these, "you know" is part of the sentence. */
+export const WORDS_BEFORE_YOU_KNOW = createWordSet(
+  'let letting do did if as what whether',
+);
+
+export const TRIGGER_PREFIXES = createPhraseSet([
+  'semicolon|semi_colon|shortcut|short_cut',
+]);
 
 export const DETERMINERS = createWordSet(`
   the a an this these those each every any its his her their our my your
@@ -21,17 +33,25 @@ export const PREPOSITIONS = createWordSet(`
   without before after during since until till through toward towards
 `);
 
-/** A number after one of these identifies something; it is not an amount of time. */
-export const REFERENCE_NOUNS = createWordSet(`
-  section sections subsection sec rule rules paragraph paragraphs para article
-  articles clause clauses exhibit exhibits ex exh schedule schedules appendix
-  annex item items claim claims count counts chapter title form forms page pages
-  line lines version v number numbers no nos docket dkt ecf phase step part
-  volume tab table figure slide slides question questions interrogatory
-  interrogatories request requests topic topics class classes tier series round
-  unit units lot lots suite room day week invoice invoices check policy
-  regulation standard code release
+export const TITLES = createWordSet(`
+  mr mrs ms miss mister dr doctor judge justice attorney professor officer
 `);
+
+/** A phrase does not end on one of these: the number after it belongs to it. */
+export const NUMBERED_NOUNS = createWordSet(`
+  section sections subsection rule paragraph paragraphs para article chapter
+  phase version count no tier volume part dkt ecf class
+`);
+
+/** A number without a unit after one of these probably identifies something. */
+export const REFERENCE_NOUNS = new Set([
+  ...NUMBERED_NOUNS,
+  ...createWordSet(`
+    sec rules clause exhibit ex exh schedule appendix annex item claim title form
+    page pages line lines v number nos step tab table figure slide question
+    interrogatory request topic unit lot suite room invoice check regulation
+  `),
+]);
 
 /** Introduces a replacement for something that was already said. */
 export const CORRECTION_MARKERS = createPhraseSet([

@@ -1,0 +1,65 @@
+import { getNameKey } from '../../text/normalizeText';
+import { isPrefixPosition } from '../../triggerWords/findTriggerWords';
+import { skipPhrase } from '../phrases';
+import { TRIGGER_PREFIXES } from '../wordLists/grammarWords';
+
+const MAX_SPELLED_TOKEN_COUNT = 8;
+
+/** Reads the longest trigger word at start, whole or spelled out ("T C"). */
+export function readTriggerWord(tokens, start, triggerWordsByKey) {
+  const maxEnd = Math.min(tokens.length, start + MAX_SPELLED_TOKEN_COUNT);
+  let match = null;
+  let word = '';
+  for (let end = start + 1; end <= maxEnd; end += 1) {
+    const { text, gap, isJoined } = tokens[end - 1];
+    word += (isJoined && word ? gap : '') + getNameKey(text).replace(/\./g, '');
+    const triggerWord = triggerWordsByKey.get(word);
+    if (triggerWord && !tokens[end]?.isJoined) {
+      match = { end, triggerWord };
+    }
+  }
+  return match;
+}
+
+/** Returns where a prefix at index starts in the text and where its word starts in tokens, or null. */
+function readPrefix(transcript, tokens, index) {
+  const { start, gap } = tokens[index];
+  if (gap.endsWith(';') && isPrefixPosition(transcript, start - 1)) {
+    return { characterStart: start - 1, wordStart: index };
+  }
+  const wordStart = skipPhrase(tokens, index, TRIGGER_PREFIXES);
+  return wordStart > index && wordStart < tokens.length
+    ? { characterStart: start, wordStart }
+    : null;
+}
+
+/**
+ * Merges each ";tc", "semicolon T C" or "shortcut tc" into one token with a
+ * triggerWord. The token of an unknown word gets unknownTriggerWord.
+ */
+export function mergeTriggerTokens(transcript, tokens, triggerWordsByKey) {
+  const mergedTokens = [];
+  let index = 0;
+  while (index < tokens.length) {
+    const token = tokens[index];
+    const prefix = readPrefix(transcript, tokens, index);
+    const match =
+      prefix && readTriggerWord(tokens, prefix.wordStart, triggerWordsByKey);
+    if (match) {
+      mergedTokens.push({
+        ...token,
+        key: ';',
+        start: prefix.characterStart,
+        end: tokens[match.end - 1].end,
+        triggerWord: match.triggerWord,
+      });
+    } else if (prefix) {
+      const unknownTriggerWord = tokens[prefix.wordStart].text;
+      mergedTokens.push({ ...token, unknownTriggerWord });
+    } else {
+      mergedTokens.push(token);
+    }
+    index = match?.end ?? index + 1;
+  }
+  return mergedTokens;
+}
