@@ -2,20 +2,20 @@ import { splitLines } from './splitRows';
 
 /** Returns the text of the rows with errors, each table's rows below their header. */
 export function getErrorText(rows) {
-  let lastHeaderText = null;
+  let lastHeader = null;
   return rows
     .filter(row => row.status === 'error')
-    .flatMap(({ text, headerText }) => {
-      if (!headerText || headerText === lastHeaderText) {
+    .flatMap(({ text, header }) => {
+      if (!header || header === lastHeader) {
         return [text];
       }
-      lastHeaderText = headerText;
-      return [headerText, text];
+      lastHeader = header;
+      return [header.text, text];
     })
     .join('\n');
 }
 
-/** Returns text with one of its preview rows replaced by rowText. */
+/** Returns text with a preview row, or a row's header, replaced by rowText. */
 export function replaceRowText(text, row, rowText) {
   const lines = splitLines(text);
   lines.splice(row.lineNumber - 1, splitLines(row.text).length, rowText);

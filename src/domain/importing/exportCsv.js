@@ -36,18 +36,25 @@ function createRow(entry, { projectsById, clientsById }) {
   ];
 }
 
-/**
- * Returns the CSV text of entries, oldest first. It starts with a byte order
- * mark, without which Excel does not read the file as UTF-8.
- * @param lookups `{ projectsById, clientsById }`
- */
-export function createExportCsv(entries, lookups) {
-  const rows = sortByDate(entries).map(entry => createRow(entry, lookups));
-  const csv = Papa.unparse([HEADER, ...rows], {
+function formatRows(rows) {
+  const csv = Papa.unparse(rows, {
     newline: NEWLINE,
     quotes: true,
     // Papa Parse's own pattern misses text with several lines.
     escapeFormulae: FORMULA_PATTERN,
   });
-  return Papa.BYTE_ORDER_MARK + csv + NEWLINE;
+  return csv && csv + NEWLINE;
+}
+
+/**
+ * Returns the CSV text of entries, oldest first. It starts with a byte order
+ * mark, without which Excel does not read the file as UTF-8.
+ * @param lookups `{ projectsById, clientsById }`
+ * @param options With `hasHeader: false`, the result continues an earlier one.
+ */
+export function createExportCsv(entries, lookups, { hasHeader = true } = {}) {
+  const rows = sortByDate(entries).map(entry => createRow(entry, lookups));
+  return hasHeader
+    ? Papa.BYTE_ORDER_MARK + formatRows([HEADER, ...rows])
+    : formatRows(rows);
 }

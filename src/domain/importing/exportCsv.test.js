@@ -39,6 +39,14 @@ test('writes no data rows when there are no entries', () => {
   expect(exportRows([])).toEqual([]);
 });
 
+test('parts without a header join into the whole export', () => {
+  const [march, april] = [createEntry(), createEntry({ date: '2025-04-01' })];
+  const parts = [[march], [], [april]].map((entries, index) =>
+    createExportCsv(entries, LOOKUPS, { hasHeader: index === 0 }),
+  );
+  expect(parts.join('')).toBe(createExportCsv([march, april], LOOKUPS));
+});
+
 test('orders rows by date, then by creation time', () => {
   const rows = exportRows([
     createEntry({ narrative: 'third', date: '2025-03-04' }),

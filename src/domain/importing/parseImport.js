@@ -11,9 +11,9 @@ function createRow(
   { lineNumber, text, layout },
   { record = null, error = null },
 ) {
-  const headerText = layout?.headerText ?? null;
+  const header = layout?.header ?? null;
   const status = error ? 'error' : null;
-  return { lineNumber, text, headerText, status, record, error };
+  return { lineNumber, text, header, status, record, error };
 }
 
 function listIgnoredColumns(sourceRows) {
@@ -27,7 +27,7 @@ function listIgnoredColumns(sourceRows) {
  *   with the visible records, the saved entries and the custom trigger words.
  *   An optional `preferredDateOrder` applies when the text does not settle the order.
  * @returns `{ rows, newClients, newProjects, ignoredColumns, dateOrder, refusal }`.
- *   A row is `{ lineNumber, text, headerText, status, record, error }`, with status
+ *   A row is `{ lineNumber, text, header, status, record, error }`, with status
  *   `valid`, `duplicate` or `error`. dateOrder is the result of
  *   chooseDateOrder, and refusal that of checkImportSize.
  */

@@ -71,12 +71,12 @@ function rejoinSplitValues(cells, layout) {
 
 /** Returns at most layout.cellCount filled cells, or null when the surplus has no place. */
 function fitCells({ text, cells, layout }) {
-  const { columns, cellCount, delimiter, headerText } = layout;
+  const { columns, cellCount, delimiter, header } = layout;
   if (cells.length <= cellCount) {
     return cells;
   }
   // Cells beside a spreadsheet's table are not part of it.
-  if (headerText && delimiter === '\t') {
+  if (header && delimiter === '\t') {
     return cells;
   }
   const joinedCells =
@@ -105,11 +105,11 @@ export function readFields(sourceRow) {
   if (!cells) {
     return null;
   }
-  const { columns, headerText } = sourceRow.layout;
+  const { columns, header } = sourceRow.layout;
   const fields = {};
   for (const field in columns) {
     const cell = cells[columns[field]]?.trim() ?? '';
-    fields[field] = headerText ? cleanTableCell(cell) : cell;
+    fields[field] = header ? cleanTableCell(cell) : cell;
   }
   return fields;
 }

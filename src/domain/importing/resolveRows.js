@@ -45,8 +45,8 @@ function resolveClient({ record }, { catalog }) {
   return { status: 'valid', record };
 }
 
-function resolveProject({ record, headerText }, { catalog }) {
-  const needsClient = headerText && !record.clientName;
+function resolveProject({ record, header }, { catalog }) {
+  const needsClient = header && !record.clientName;
   if (needsClient && catalog.listMatchingProjects(record.name).length > 0) {
     return { status: 'duplicate', record };
   }
@@ -76,7 +76,7 @@ function resolveWord({ record }, { wordKeys }) {
 }
 
 /** Returns `{ project }` or `{ error }`. Only a table's row may add its project. */
-function findOrAddProject({ record, headerText }, catalog) {
+function findOrAddProject({ record, header }, catalog) {
   const { clientName, projectName: name, matterNumber } = record;
   const matches = clientName
     ? compact([catalog.findProject(clientName, name)])
@@ -88,7 +88,7 @@ function findOrAddProject({ record, headerText }, catalog) {
     const clientNames = matches.slice(0, 2).map(catalog.getClientName);
     return { error: { code: 'ambiguousProject', name, clientNames } };
   }
-  if (!headerText) {
+  if (!header) {
     return { error: { code: 'unknownProject', name } };
   }
   const fields = {
@@ -135,7 +135,7 @@ const PASSES = [
   [resolveProject, ({ record }) => record.type === 'project'],
   [resolveWord, ({ record }) => record.type === 'word'],
   [resolveEntry, ({ record }) => record.clientName],
-  [resolveEntry, ({ headerText }) => headerText],
+  [resolveEntry, ({ header }) => header],
   [resolveEntry, () => true],
 ];
 

@@ -83,11 +83,10 @@ function readHeader(lines, index) {
   return DELIMITERS.map(delimiter => {
     const headerLines = takeRowLines(lines, index, delimiter);
     const text = headerLines.join('\n');
-    const layout = findTableLayout(
-      splitCells(text, delimiter),
-      delimiter,
+    const layout = findTableLayout(splitCells(text, delimiter), delimiter, {
+      lineNumber: index + 1,
       text,
-    );
+    });
     return { layout, lineCount: headerLines.length };
   }).find(header => header.layout);
 }
@@ -113,7 +112,7 @@ function isTitleRow({ text, cells, layout }) {
   }
   if (layout) {
     const filledCount = cells.filter(cell => !isBlank(cell)).length;
-    return layout.type === 'entry' && layout.headerText && filledCount === 1;
+    return layout.type === 'entry' && layout.header && filledCount === 1;
   }
   return !DELIMITERS.some(delimiter => {
     const values = splitCells(text, delimiter).map(cell => cell.trim());

@@ -131,7 +131,7 @@ function listIgnoredColumns(cells, columns) {
 }
 
 /** Returns the layout of the table that cells are the header of, or null. */
-export function findTableLayout(cells, delimiter, headerText) {
+export function findTableLayout(cells, delimiter, header) {
   const keys = cells.map(getHeaderKey);
   if (keys.filter(key => KNOWN_KEYS.has(key)).length < 2) {
     return null;
@@ -147,7 +147,7 @@ export function findTableLayout(cells, delimiter, headerText) {
     delimiter,
     columns,
     cellCount: dropBlankTail(cells).length,
-    headerText,
+    header,
     ignoredColumns: listIgnoredColumns(cells, columns),
     missingColumn: type === 'entry' ? findMissingEntryColumn(columns) : null,
   };

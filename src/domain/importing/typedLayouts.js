@@ -4,8 +4,8 @@
  * - `delimiter`
  * - `columns`: the cell index of each field
  * - `cellCount`
- * - `headerText`: the header row of a table, or null for a typed row, whose
- *   first cell names its type
+ * - `header`: `{ lineNumber, text }` of a table's header row, or null for a
+ *   typed row, whose first cell names its type
  * - `ignoredColumns`: the names in a table's header that match no field
  * - `missingColumn`: a required field that a table's header does not name
  */
@@ -32,7 +32,7 @@ const createLayout = memoize(
       fields.map((field, index) => [field, startIndex + index]),
     );
     const cellCount = startIndex + fields.length;
-    return { type, delimiter, columns, cellCount, headerText: null };
+    return { type, delimiter, columns, cellCount, header: null };
   },
   (...parameters) => parameters.join(),
 );
