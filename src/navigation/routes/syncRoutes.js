@@ -1,1 +1,4 @@
-export const SYNC_ROUTES = {};
+import { BackupScreen } from '../../screens/Sync/BackupScreen';
+import { StorageScreen } from '../../screens/Sync/StorageScreen';
+
+export const SYNC_ROUTES = { Storage: StorageScreen, Backup: BackupScreen };

@@ -1,0 +1,95 @@
+/** The answers to the two problems that only the user can decide. */
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../components/common/Button';
+import { useProviderName } from '../../components/sync/useProviderName';
+import { useDialog } from '../../context/DialogContext';
+import { useToast } from '../../context/ToastContext';
+import { eraseStorage } from '../../store/persistence/storageThunks';
+import {
+  mergeWithCloudFile,
+  replaceInvalidCloudFile,
+  stopSync,
+} from '../../store/sync/syncThunks';
+
+function KeepOfflineButton() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  return (
+    <Button
+      title={t('sync.answers.keepOffline')}
+      variant="tint"
+      onPress={() => dispatch(stopSync())}
+    />
+  );
+}
+
+export function InvalidFileButtons() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const showDialog = useDialog();
+
+  async function handleReplace() {
+    const isConfirmed = await showDialog({
+      title: t('sync.confirmReplace.title'),
+      message: t('sync.confirmReplace.message'),
+      confirmLabel: t('sync.confirmReplace.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      dispatch(replaceInvalidCloudFile());
+    }
+  }
+
+  return (
+    <>
+      <Button title={t('sync.answers.replace')} onPress={handleReplace} />
+      <KeepOfflineButton />
+    </>
+  );
+}
+
+export function DatasetButtons() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const showDialog = useDialog();
+  const showToast = useToast();
+  const provider = useProviderName();
+
+  async function handleErase() {
+    const isConfirmed = await showDialog({
+      title: t('sync.confirmErase.title'),
+      message: t('sync.confirmErase.message', { provider }),
+      confirmLabel: t('sync.confirmErase.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    try {
+      await dispatch(stopSync());
+      await dispatch(eraseStorage());
+      showToast({ message: t('sync.confirmErase.done') });
+    } catch {
+      showDialog({
+        title: t('sync.confirmErase.failedTitle'),
+        message: t('sync.confirmErase.failedMessage'),
+      });
+    }
+  }
+
+  return (
+    <>
+      <Button
+        title={t('sync.answers.merge')}
+        onPress={() => dispatch(mergeWithCloudFile())}
+      />
+      <KeepOfflineButton />
+      <Button
+        title={t('sync.answers.erase')}
+        variant="danger"
+        onPress={handleErase}
+      />
+    </>
+  );
+}

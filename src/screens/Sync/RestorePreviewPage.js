@@ -1,0 +1,131 @@
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Clock from 'lucide-react-native/icons/clock';
+import Users from 'lucide-react-native/icons/users';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { ListRow } from '../../components/common/ListRow';
+import { RowGroup } from '../../components/common/RowGroup';
+import { SheetPage } from '../../components/common/SheetPage';
+import { SwitchRow } from '../../components/common/SwitchRow';
+import { useFormatter } from '../../hooks/useFormatter';
+import { restoreBackup } from '../../store/backup/backupThunks';
+import { useFormatInstant } from './useFormatInstant';
+
+const COLLECTION_ICONS = {
+  entries: Clock,
+  projects: Briefcase,
+  clients: Users,
+  triggerWords: Zap,
+  calculations: CalendarClock,
+};
+
+function listChangeKinds(counts) {
+  return ['added', 'updated', 'removed'].filter(kind => counts[kind] > 0);
+}
+
+function useCountText() {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatter();
+  return (key, count) =>
+    t(`sync.backup.preview.${key}`, {
+      count,
+      formattedCount: formatCount(count),
+    });
+}
+
+function CollectionRow({ collectionName, counts }) {
+  const { t } = useTranslation();
+  const getCountText = useCountText();
+  const changeTexts = listChangeKinds(counts).map(kind =>
+    getCountText(kind, counts[kind]),
+  );
+  return (
+    <ListRow
+      icon={COLLECTION_ICONS[collectionName]}
+      tone={changeTexts.length > 0 ? 'primary' : 'neutral'}
+      title={t(`sync.backup.preview.collections.${collectionName}`)}
+      subtitle={getCountText('total', counts.total)}
+      value={changeTexts.join('\n') || t('sync.backup.preview.unchanged')}
+    />
+  );
+}
+
+/** The sheet page that shows what restoring backup would change, and restores it. */
+export function RestorePreviewPage({ backup, preview, onRestored }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const formatInstant = useFormatInstant();
+  const getCountText = useCountText();
+  const [includesDeleted, setIncludesDeleted] = useState(false);
+  const [includesSettings, setIncludesSettings] = useState(
+    preview.isDeviceEmpty,
+  );
+  const [isRestoring, setIsRestoring] = useState(false);
+
+  const hasEffect =
+    includesDeleted ||
+    includesSettings ||
+    Object.values(preview.counts).flatMap(listChangeKinds).length > 0;
+
+  async function handleRestore() {
+    setIsRestoring(true);
+    await dispatch(
+      restoreBackup(backup, { includesDeleted, includesSettings }),
+    );
+    onRestored();
+  }
+
+  return (
+    <SheetPage
+      title={t('sync.backup.preview.title')}
+      footer={
+        <Button
+          title={t(
+            hasEffect
+              ? 'sync.backup.preview.confirm'
+              : 'sync.backup.preview.nothingToRestore',
+          )}
+          isDisabled={!hasEffect}
+          isBusy={isRestoring}
+          onPress={handleRestore}
+        />
+      }
+    >
+      <AppText color="textSecondary">
+        {t('sync.backup.preview.createdAt', {
+          when: formatInstant(backup.createdAt),
+        })}
+      </AppText>
+      <RowGroup>
+        {Object.keys(COLLECTION_ICONS).map(collectionName => (
+          <CollectionRow
+            key={collectionName}
+            collectionName={collectionName}
+            counts={preview.counts[collectionName]}
+          />
+        ))}
+      </RowGroup>
+      <RowGroup>
+        {preview.deletedSinceCount > 0 && (
+          <SwitchRow
+            title={getCountText('includeDeleted', preview.deletedSinceCount)}
+            subtitle={t('sync.backup.preview.includeDeletedHint')}
+            isOn={includesDeleted}
+            onChange={setIncludesDeleted}
+          />
+        )}
+        <SwitchRow
+          title={t('sync.backup.preview.includeSettings')}
+          subtitle={t('sync.backup.preview.includeSettingsHint')}
+          isOn={includesSettings}
+          onChange={setIncludesSettings}
+        />
+      </RowGroup>
+    </SheetPage>
+  );
+}
