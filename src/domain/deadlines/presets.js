@@ -32,18 +32,11 @@ export const PRESETS = [
 ];
 
 /**
- * Returns the inputs that preset sets. A method that adds days is reset where
- * they do not apply, so that they cannot return when the period is edited.
+ * Replaces a serviceMethod that adds days where preset allows none, so that
+ * the days cannot return unnoticed when the period is then edited.
  */
-export function getPresetInputs(preset, serviceMethod) {
-  const { id, amount, direction, allowsServiceDays } = preset;
-  const resetsService = !allowsServiceDays && hasServiceDays(serviceMethod);
-  return {
-    presetId: id,
-    amount,
-    unit: 'days',
-    direction,
-    allowsServiceDays,
-    serviceMethod: resetsService ? 'electronic' : serviceMethod,
-  };
+export function getServiceMethodForPreset(preset, serviceMethod) {
+  return hasServiceDays(serviceMethod) && !preset.allowsServiceDays
+    ? 'electronic'
+    : serviceMethod;
 }

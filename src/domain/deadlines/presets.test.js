@@ -1,24 +1,10 @@
-import { getPresetInputs, PRESETS } from './presets';
+import { getServiceMethodForPreset, PRESETS } from './presets';
 
-function findPreset(id) {
-  return PRESETS.find(preset => preset.id === id);
-}
-
-test('a preset fills the period', () => {
-  expect(
-    getPresetInputs(findPreset('expertDisclosures'), 'personal'),
-  ).toMatchObject({ amount: 90, unit: 'days', direction: 'before' });
-});
-
-test('a period that runs from entry turns off service by mail', () => {
-  expect(getPresetInputs(findPreset('noticeOfAppeal'), 'mail')).toMatchObject({
-    allowsServiceDays: false,
-    serviceMethod: 'electronic',
-  });
-});
-
-test('a period that runs from service keeps service by mail', () => {
-  expect(
-    getPresetInputs(findPreset('discoveryResponses'), 'mail'),
-  ).toMatchObject({ allowsServiceDays: true, serviceMethod: 'mail' });
+test.each([
+  ['noticeOfAppeal', 'mail', 'electronic'],
+  ['answerComplaint', 'personal', 'personal'],
+  ['discoveryResponses', 'mail', 'mail'],
+])('%s turns the service method %s into %s', (id, serviceMethod, expected) => {
+  const preset = PRESETS.find(other => other.id === id);
+  expect(getServiceMethodForPreset(preset, serviceMethod)).toBe(expected);
 });

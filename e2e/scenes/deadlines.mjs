@@ -1,0 +1,69 @@
+import { openTab, pickDate, pressButton } from '../actions.mjs';
+import {
+  chooseCourtState,
+  choosePreset,
+  chooseService,
+  saveToProject,
+  setPeriod,
+  setTriggerDate,
+} from '../calculatorActions.mjs';
+
+function createScene(name, run, options) {
+  return {
+    name,
+    ...options,
+    async run(page) {
+      await openTab(page, 'Deadlines');
+      await run(page);
+    },
+  };
+}
+
+async function openSavedCalculations(page) {
+  await choosePreset(page, 'Notice of appeal');
+  await saveToProject(page, 'Okafor');
+  await choosePreset(page, 'Discovery responses');
+  await chooseService(page, 'Mail');
+  await saveToProject(page, 'Lease Dispute');
+  await pressButton(page, 'Saved calculations');
+}
+
+export const scenes = [
+  createScene('calculator', page => chooseService(page, 'Mail')),
+  createScene('no-state', () => {}, { scenario: 'blank' }),
+  createScene('invalid', page => setPeriod(page, '1000')),
+  createScene('hours', page => setPeriod(page, '72', 'Hours')),
+  createScene('steps', async page => {
+    await choosePreset(page, 'Discovery responses');
+    await chooseService(page, 'Mail');
+    await page
+      .getByRole('button', { name: 'Share as text' })
+      .scrollIntoViewIfNeeded();
+  }),
+  createScene('notices', async page => {
+    await chooseCourtState(page, 'California');
+    await setTriggerDate(page, '2027-03-08');
+    await setPeriod(page, '18');
+    await page.getByTestId('deadline-result').click();
+  }),
+  createScene('period', page => pressButton(page, /^Period/)),
+  createScene('presets', async page => {
+    await pressButton(page, /^Period/);
+    await pressButton(page, 'Common periods');
+  }),
+  createScene('service', page => pressButton(page, /^Service/)),
+  createScene('court-state', page => pressButton(page, 'Court state')),
+  createScene('closures-empty', page => pressButton(page, 'Closures')),
+  createScene('closures', async page => {
+    await pressButton(page, 'Closures');
+    await pressButton(page, 'Add a closure');
+    await pickDate(page, '2027-01-27');
+  }),
+  createScene('save', page => pressButton(page, 'Save as project')),
+  createScene('saved-empty', page => pressButton(page, 'Saved calculations')),
+  createScene('saved', openSavedCalculations),
+  createScene('calculation', async page => {
+    await openSavedCalculations(page);
+    await pressButton(page, /Discovery responses.*Lease Dispute/);
+  }),
+];

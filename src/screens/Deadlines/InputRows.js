@@ -1,0 +1,87 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { IconButton } from '../../components/common/IconButton';
+import { ListRow, ValueRow } from '../../components/common/ListRow';
+import { RowGroup } from '../../components/common/RowGroup';
+import { useFormatter } from '../../hooks/useFormatter';
+import { translateError } from '../../locales/translateError';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
+import { describeInputs, describePreset } from './calculationText';
+
+function PresetRow({ preset, onClear }) {
+  const { t } = useTranslation();
+  const { title, detail } = describePreset(preset);
+  return (
+    <ListRow
+      title={title}
+      subtitle={detail}
+      trailing={
+        <IconButton
+          icon={X}
+          variant="plainMuted"
+          label={t('deadlines.period.clearPreset', { title })}
+          onPress={onClear}
+          style={styles.clear}
+        />
+      }
+    />
+  );
+}
+
+function InputRow({ label, value, error, onPress }) {
+  return (
+    <View>
+      <ValueRow
+        label={`${label}, ${value}`}
+        title={label}
+        value={value}
+        onPress={onPress}
+        style={styles.row}
+      />
+      {error && (
+        <AppText
+          role="alert"
+          variant="caption"
+          color="danger"
+          style={styles.error}
+        >
+          {translateError(error)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** The calculator's inputs. onEdit receives the name of the pressed row. */
+export function InputRows({ calculator, onEdit }) {
+  const formatter = useFormatter();
+  const { fields, input, errors, changeFields } = calculator;
+  const errorsByRow = { triggerDate: errors.triggerAt, period: errors.amount };
+  return (
+    <RowGroup>
+      {fields.preset && (
+        <PresetRow
+          preset={fields.preset}
+          onClear={() => changeFields({ preset: null })}
+        />
+      )}
+      {describeInputs(input, formatter).map(({ name, label, value }) => (
+        <InputRow
+          key={name}
+          label={label}
+          value={value}
+          error={errorsByRow[name]}
+          onPress={() => onEdit(name)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TARGET_SIZE },
+  clear: { marginVertical: -4, marginRight: -13 },
+  error: { marginTop: -6, paddingHorizontal: 16, paddingBottom: 10 },
+});
