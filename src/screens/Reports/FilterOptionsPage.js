@@ -1,0 +1,110 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../components/common/AppText';
+import { Divider } from '../../components/common/Divider';
+import { OptionRow } from '../../components/common/OptionRow';
+import { SheetList } from '../../components/common/SheetList';
+import { SheetPage } from '../../components/common/SheetPage';
+import { ClientAvatar } from '../../components/projects/ClientAvatar';
+import { searchProjects } from '../../domain/projects/searchProjects';
+import {
+  foldText,
+  includesAllTerms,
+  splitSearchTerms,
+} from '../../domain/text/normalizeText';
+import {
+  selectClients,
+  selectProjects,
+  selectProjectSearchTextById,
+} from '../../store/projects/projectSelectors';
+import { useGroupIdentity } from './useGroupIdentity';
+
+function RecordOption({ kind, id, ...rowProps }) {
+  const { title, subtitle, client } = useGroupIdentity(kind, id);
+  return (
+    <OptionRow
+      leading={<ClientAvatar client={client} />}
+      title={title}
+      subtitle={subtitle}
+      {...rowProps}
+    />
+  );
+}
+
+/** kind is 'client' or 'project'; onSelect receives an id, or null for all. */
+function OptionsPage({ kind, findRecords, selectedId, onSelect, onBack }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const records = useMemo(
+    () => findRecords(deferredQuery),
+    [findRecords, deferredQuery],
+  );
+  return (
+    <SheetPage
+      title={t(`reports.filter.${kind}.title`)}
+      onBack={onBack}
+      isScrollable={false}
+    >
+      <SheetList
+        search={{
+          value: query,
+          onChangeText: setQuery,
+          placeholder: t(`reports.filter.${kind}.search`),
+        }}
+        data={records}
+        renderItem={({ item }) => (
+          <RecordOption
+            kind={kind}
+            id={item.id}
+            isSelected={item.id === selectedId}
+            onPress={() => onSelect(item.id)}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            <OptionRow
+              title={t(`reports.filter.${kind}.all`)}
+              isSelected={selectedId === null}
+              onPress={() => onSelect(null)}
+            />
+            <Divider />
+          </>
+        }
+        ListEmptyComponent={
+          <AppText color="textSecondary" isCentered style={styles.empty}>
+            {t(`reports.filter.${kind}.noMatches`)}
+          </AppText>
+        }
+      />
+    </SheetPage>
+  );
+}
+
+export function ClientOptionsPage(pageProps) {
+  const clients = useSelector(selectClients);
+  function findClients(query) {
+    const terms = splitSearchTerms(query);
+    return clients.filter(client =>
+      includesAllTerms(foldText(client.name), terms),
+    );
+  }
+  return <OptionsPage kind="client" findRecords={findClients} {...pageProps} />;
+}
+
+/** Lists open and closed projects, only those of clientId unless it is null. */
+export function ProjectOptionsPage({ clientId, ...pageProps }) {
+  const projects = useSelector(selectProjects);
+  const searchTextById = useSelector(selectProjectSearchTextById);
+  const findProjects = query =>
+    searchProjects(projects, searchTextById, query).filter(
+      project => clientId === null || project.clientId === clientId,
+    );
+  return (
+    <OptionsPage kind="project" findRecords={findProjects} {...pageProps} />
+  );
+}
+
+const styles = StyleSheet.create({ empty: { padding: 32 } });

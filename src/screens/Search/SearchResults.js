@@ -1,0 +1,91 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { CardRow } from '../../components/common/CardRow';
+import { EmptyState } from '../../components/common/EmptyState';
+import { SectionLabel } from '../../components/common/SectionLabel';
+import { VirtualList } from '../../components/common/VirtualList';
+import { EntryRow } from '../../components/entries/EntryRow';
+import { findMatchSpans } from '../../domain/reports/searchEntries';
+import { SPACING } from '../../theme/metrics';
+import { SummaryCard } from '../Reports/SummaryCard';
+import { useReportText } from '../Reports/useReportText';
+
+function MatchRow({ entry, terms }) {
+  const spans = useMemo(
+    () => findMatchSpans(entry.narrative, terms),
+    [entry.narrative, terms],
+  );
+  return (
+    <EntryRow
+      entry={entry}
+      heading="projectAndDate"
+      narrativeLines={0}
+      narrativeSpans={spans}
+    />
+  );
+}
+
+function NoMatches({ query, onSearch }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <EmptyState
+        icon={SearchX}
+        title={t('reports.search.noMatchesTitle', { query: query.trim() })}
+        message={t('reports.search.noMatchesMessage')}
+      >
+        <Button
+          variant="tint"
+          title={t('reports.search.startOver')}
+          onPress={() => onSearch('')}
+        />
+      </EmptyState>
+    </Card>
+  );
+}
+
+/** Memoized, so that a keystroke renders only the search field. */
+export const SearchResults = memo(function SearchResults({
+  result: { query, terms, entries, totals },
+  onSearch,
+}) {
+  const { translateCount } = useReportText();
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  return (
+    <VirtualList
+      ref={listRef}
+      data={entries}
+      keyboardDismissMode="on-drag"
+      renderItem={({ item, index }) => (
+        <CardRow isFirst={index === 0} isLast={index === entries.length - 1}>
+          <MatchRow entry={item} terms={terms} />
+        </CardRow>
+      )}
+      ListHeaderComponent={
+        entries.length > 0 ? (
+          <View aria-live="polite" style={styles.header}>
+            <SummaryCard totals={totals} />
+            <SectionLabel
+              title={translateCount(
+                'reports.search.matchCount',
+                entries.length,
+              )}
+            />
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={<NoMatches query={query} onSearch={onSearch} />}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ header: { gap: SPACING.gap } });
