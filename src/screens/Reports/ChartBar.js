@@ -56,7 +56,8 @@ const createStyles = ({ colors }) =>
       borderRadius: 8,
       backgroundColor: colors.border,
     },
-    narrowBar: { borderRadius: 3 },
+    // The axis already marks the empty columns of a chart with narrow bars.
+    narrowBar: { borderRadius: 3, backgroundColor: colors.transparent },
     billable: { backgroundColor: colors.chartBillable },
     nonBillable: { backgroundColor: colors.chartNonBillable },
     // Wider than a narrow column, so that its text overflows on both sides.

@@ -22,7 +22,7 @@ export function GroupRow({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { isStacked } = useLayout();
-  const { describeTotals, formatBillableShare } = useReportText();
+  const { describeTotals } = useReportText();
   const { title, subtitle, client } = useGroupIdentity(groupBy, id);
   const hours = mapValues(totals, formatHours);
 
@@ -61,14 +61,9 @@ export function GroupRow({
           fullValue={fullValue}
           style={styles.bar}
         />
-        <View style={styles.line}>
-          <AppText variant="small" color="textSecondary" style={styles.fill}>
-            {t('common.totalsSplit', hours)}
-          </AppText>
-          <AppText variant="small" color="textSecondary" isTabular>
-            {formatBillableShare(totals)}
-          </AppText>
-        </View>
+        <AppText variant="small" color="textSecondary">
+          {t('common.totalsSplit', hours)}
+        </AppText>
       </View>
     </Touchable>
   );

@@ -12,12 +12,12 @@ function yieldToEventLoop() {
  */
 export async function mapInSlices(items, mapItem, { signal, onProgress } = {}) {
   const results = [];
-  let sliceStartMs = performance.now();
+  let sliceStartMs = Date.now();
   for (const item of items) {
-    if (performance.now() - sliceStartMs >= SLICE_MS) {
+    if (Date.now() - sliceStartMs >= SLICE_MS) {
       onProgress?.(results.length / items.length);
       await yieldToEventLoop();
-      sliceStartMs = performance.now();
+      sliceStartMs = Date.now();
     }
     if (signal?.aborted) {
       return null;
