@@ -11,13 +11,13 @@ import { StorageGate } from './src/components/app/StorageGate';
 import { DialogHost } from './src/components/common/DialogHost';
 import { ToastHost } from './src/components/common/ToastHost';
 import { DialogProvider } from './src/context/DialogContext';
+import { DictationProvider } from './src/context/DictationContext';
 import { ServicesContext } from './src/context/ServicesContext';
 import { ThemeProvider, useTheme } from './src/context/ThemeContext';
 import { ToastProvider } from './src/context/ToastContext';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle';
 import { i18n } from './src/locales/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { ReviewSheet } from './src/screens/Review/ReviewSheet';
 import { reviewClosed } from './src/store/review/reviewSlice';
 
 function AppContent() {
@@ -31,8 +31,9 @@ function AppContent() {
         barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
       />
       <StorageGate>
-        <RootNavigator />
-        <ReviewSheet />
+        <DictationProvider>
+          <RootNavigator />
+        </DictationProvider>
       </StorageGate>
       <ToastHost />
       <DialogHost />

@@ -2,7 +2,7 @@
 export const CONTROLS = {
   microphone: {
     label: 'Microphone',
-    values: ['undetermined', 'granted', 'denied', 'unsupported'],
+    values: ['granted', 'undetermined', 'denied', 'unsupported'],
   },
   speechFault: {
     label: 'Speech fault',

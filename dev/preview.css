@@ -89,3 +89,7 @@ body,
   color: #f8fafc;
   color-scheme: dark;
 }
+/* A phone's multi-line input grows with its text. */
+#root textarea:not([rows='3']) {
+  field-sizing: content;
+}

@@ -21,6 +21,13 @@ function getDatabaseName(scenario, device) {
   return { databaseName: localStorage.getItem(key), isNew };
 }
 
+/** On a phone, pressing a button leaves the focused field focused. */
+function keepFocusOnPress(event) {
+  if (event.target.closest('button')) {
+    event.preventDefault();
+  }
+}
+
 export async function startApp(rootTag, { scenario, device, fontScale }) {
   const { databaseName, isNew } = getDatabaseName(scenario, device);
   const services = createPreviewServices({ databaseName, scenario });
@@ -34,6 +41,7 @@ export async function startApp(rootTag, { scenario, device, fontScale }) {
   }
   applyControls();
   window.addEventListener('storage', applyControls);
+  document.addEventListener('mousedown', keepFocusOnPress);
 
   if (isNew && (await store.dispatch(waitForStorage()))) {
     loadScenario(store, device === 'a' ? scenario : 'blank');

@@ -1,30 +1,22 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
-import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
-import {
-  formatMinutesAsHours,
-  MINUTES_PER_DAY,
-  toHundredths,
-} from '../domain/entries/hours';
 import { getEntryFields } from '../domain/entries/draft';
 import { isTimer, MAX_TIMER_COUNT } from '../domain/timers/timer';
-import {
-  selectEntry,
-  selectTotalsOnDate,
-} from '../store/entries/entrySelectors';
+import { selectEntry } from '../store/entries/entrySelectors';
 import { changeEntry, restoreEntry } from '../store/entries/entryThunks';
 import { selectToday } from '../store/device/deviceSlice';
 import { reviewEntry, reviewNewEntry } from '../store/review/openReview';
 import { startTimer, stopTimer } from '../store/timers/timerThunks';
+import { useSavedFeedback } from './useSavedFeedback';
 
 /** What a user can do to an entry or a timer, each with its feedback. */
 export function useEntryActions() {
   const { t } = useTranslation();
   const { dispatch, getState } = useStore();
   const showToast = useToast();
-  const { haptics } = useServices();
+  const confirmSaved = useSavedFeedback();
 
   return useMemo(
     () => ({
@@ -73,23 +65,16 @@ export function useEntryActions() {
 
       stopTimer(timer) {
         const durationMin = dispatch(stopTimer(timer.id));
-        if (durationMin === null) {
-          return;
+        if (durationMin !== null) {
+          const editAction = {
+            actionLabel: t('common.edit'),
+            onAction: () =>
+              dispatch(reviewEntry(selectEntry(getState(), timer.id))),
+          };
+          confirmSaved({ date: timer.date, durationMin }, editAction);
         }
-        haptics.play('save');
-        const isDayOverfull =
-          selectTotalsOnDate(getState(), timer.date).total >
-          toHundredths(MINUTES_PER_DAY);
-        showToast({
-          message: t(isDayOverfull ? 'log.savedPastFullDay' : 'log.saved', {
-            hours: formatMinutesAsHours(durationMin),
-          }),
-          actionLabel: t('common.edit'),
-          onAction: () =>
-            dispatch(reviewEntry(selectEntry(getState(), timer.id))),
-        });
       },
     }),
-    [dispatch, getState, haptics, showToast, t],
+    [confirmSaved, dispatch, getState, showToast, t],
   );
 }

@@ -7,6 +7,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useTheme } from '../context/ThemeContext';
+import { ListeningPanel } from '../screens/Log/ListeningPanel';
+import { ReviewSheet } from '../screens/Review/ReviewSheet';
 import { selectSettings } from '../store/settings/settingsSlice';
 import { DEADLINE_ROUTES } from './routes/deadlineRoutes';
 import { IMPORT_ROUTES } from './routes/importRoutes';
@@ -70,6 +72,8 @@ export function RootNavigator() {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <ListeningPanel />
+      <ReviewSheet />
     </NavigationContainer>
   );
 }

@@ -10,10 +10,12 @@ import { ScreenHeader } from './ScreenHeader';
 /**
  * The frame of a screen: safe areas, keyboard avoidance, the header, a centred
  * column (unless isFullWidth) and a footer that stays above the keyboard.
- * children are usually one ScrollContent or VirtualList.
+ * children are usually one ScrollContent or VirtualList. A screen passes either
+ * the props of ScreenHeader or its own header.
  */
 export function Screen({
   isFullWidth = false,
+  header,
   footer,
   children,
   ...headerProps
@@ -39,6 +41,7 @@ export function Screen({
       <View style={[styles.fill, safeAreaStyle]}>
         <View style={[styles.fill, !isFullWidth && styles.column]}>
           {Boolean(headerProps.title) && <ScreenHeader {...headerProps} />}
+          {header}
           <WriteFailureNotice />
           {children}
           {footer && <View style={styles.footer}>{footer}</View>}

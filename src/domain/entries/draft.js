@@ -9,7 +9,9 @@
  * | `stopTimer` | Stops a timer at the reviewed duration |
  */
 import pick from 'lodash-es/pick';
-import { validateEntry } from '../records/validation';
+import { validateEntry, validateProject } from '../records/validation';
+import { getNameKey } from '../text/normalizeText';
+import { protectTriggerWords } from './draftNarrative';
 
 const EDITABLE_FIELDS = [
   'projectId',
@@ -17,7 +19,17 @@ const EDITABLE_FIELDS = [
   'durationMin',
   'narrative',
   'explicitBillable',
+  'triggerBillable',
 ];
+
+const FIELD_BY_WARNING_CODE = {
+  conflictingDurations: 'durationMin',
+  durationTooLong: 'durationMin',
+  conflictingBillable: 'explicitBillable',
+  unknownProject: 'projectId',
+  unknownTriggerWord: 'narrative',
+  inputTooLong: 'narrative',
+};
 
 const BLANK_DRAFT = {
   mode: 'create',
@@ -33,7 +45,6 @@ const BLANK_DRAFT = {
   date: null,
   durationMin: null,
   narrative: '',
-  expandedSpans: [],
   explicitBillable: null,
   triggerBillable: null,
   startsTimer: false,
@@ -48,7 +59,11 @@ export function createDraft(id, fields) {
     ...pick(fields, Object.keys(BLANK_DRAFT)),
     id,
   };
-  return { ...draft, initial: pick(draft, EDITABLE_FIELDS) };
+  return {
+    ...draft,
+    expandedSpans: protectTriggerWords(draft.narrative),
+    initial: pick(draft, EDITABLE_FIELDS),
+  };
 }
 
 /** Returns the draft fields of one result of the entry parser, with the part of inputText that produced it. */
@@ -97,4 +112,37 @@ export function validateDraft(draft, project) {
   return needsDuration
     ? { ...errors, durationMin: { code: 'durationRequired' } }
     : errors;
+}
+
+/** Returns the warnings about fields that the user has not corrected since. */
+export function listOpenWarnings(draft) {
+  return draft.warnings.filter(({ code }) => {
+    const field = FIELD_BY_WARNING_CODE[code];
+    return draft[field] === draft.initial[field];
+  });
+}
+
+/** True while a field that the parser filled with low confidence is unchanged. */
+export function isFieldUncertain(draft, parserField, draftField) {
+  return (
+    draft.uncertainFields.includes(parserField) &&
+    draft[draftField] === draft.initial[draftField]
+  );
+}
+
+/** True when the draft's unmatched name would be a new and valid alias of project. */
+export function canRememberName({ unmatchedName }, project) {
+  if (!unmatchedName || !project) {
+    return false;
+  }
+  const isKnown = [project.name, ...project.aliases].some(
+    name => getNameKey(name) === getNameKey(unmatchedName),
+  );
+  return (
+    !isKnown &&
+    !validateProject({
+      ...project,
+      aliases: [...project.aliases, unmatchedName],
+    }).aliases
+  );
 }

@@ -143,3 +143,8 @@ export function validateDeadlineAmount(amount) {
     Number.isInteger(amount) && amount >= 1 && amount <= maxAmount;
   return isValid ? {} : { amount: { code: 'invalidAmount', maxAmount } };
 }
+
+/** Returns the error of an entry text that is too long to parse, or null. */
+export function checkTypedInput(text) {
+  return checkLength(text, LIMITS.typedInputLength);
+}

@@ -1,7 +1,61 @@
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { CardRow } from '../../components/common/CardRow';
 import { Screen } from '../../components/common/Screen';
+import { VirtualList } from '../../components/common/VirtualList';
+import { EntryRow } from '../../components/entries/EntryRow';
+import { selectToday } from '../../store/device/deviceSlice';
+import { selectEntriesOnDate } from '../../store/entries/entrySelectors';
+import { SPACING } from '../../theme/metrics';
+import { Composer } from './Composer';
+import { DaySummary } from './DaySummary';
+import { DraftList } from './DraftList';
+import { EmptyDay } from './EmptyDay';
+import { LogHeader } from './LogHeader';
+import { LogLinks } from './LogLinks';
+import { MicrophoneNotice } from './MicrophoneNotice';
+import { TimerList } from './TimerList';
+import { WeekStrip } from './WeekStrip';
 
 export function LogScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Log')} />;
+  const today = useSelector(selectToday);
+
+  // A chosen day lasts until midnight; then Log shows the new day.
+  const [choice, setChoice] = useState({ date: today, chosenOn: today });
+  const date = choice.chosenOn === today ? choice.date : today;
+  const selectDate = nextDate => setChoice({ date: nextDate, chosenOn: today });
+
+  const entries = useSelector(state => selectEntriesOnDate(state, date));
+
+  return (
+    <Screen
+      header={<LogHeader date={date} onSelectDate={selectDate} />}
+      footer={<Composer date={date} />}
+    >
+      <VirtualList
+        data={entries}
+        renderItem={({ item, index }) => (
+          <CardRow isFirst={index === 0} isLast={index === entries.length - 1}>
+            <EntryRow entry={item} />
+          </CardRow>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <WeekStrip date={date} onSelectDate={selectDate} />
+            <MicrophoneNotice />
+            {entries.length > 0 && <DaySummary date={date} />}
+            <TimerList />
+            <DraftList />
+          </View>
+        }
+        ListEmptyComponent={<EmptyDay date={date} />}
+        ListFooterComponent={LogLinks}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.gap, paddingBottom: SPACING.gap },
+});

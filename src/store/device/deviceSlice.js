@@ -24,3 +24,5 @@ export const deviceReducer = deviceSlice.reducer;
 
 export const selectToday = state => state.device.today;
 export const selectMicrophoneStatus = state => state.device.microphoneStatus;
+export const selectIsMicrophoneDisabled = state =>
+  ['denied', 'unsupported'].includes(selectMicrophoneStatus(state));

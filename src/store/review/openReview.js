@@ -1,4 +1,8 @@
-import { createDraft, getEntryFields } from '../../domain/entries/draft';
+import {
+  createDraft,
+  getEntryFields,
+  isDraftEdited,
+} from '../../domain/entries/draft';
 import {
   getBilledMinutes,
   getElapsedMs,
@@ -33,11 +37,11 @@ export function reviewEntry(
   mode = isTimer(entry) ? 'editTimer' : 'edit',
 ) {
   return (dispatch, getState) => {
-    // A draft that outlived the app's last run holds edits that were never saved.
+    // A draft of this entry remains when the app was killed during an edit.
     const previousDraft = selectDrafts(getState()).find(
       draft => draft.entryId === entry.id,
     );
-    if (previousDraft?.mode === 'edit' && mode === 'edit') {
+    if (previousDraft?.mode === mode && isDraftEdited(previousDraft)) {
       dispatch(reviewOpened([previousDraft.id]));
       return;
     }
@@ -48,7 +52,8 @@ export function reviewEntry(
     const durationMin = isTimer(entry)
       ? getBilledMinutes(getElapsedMs(entry, Date.now()), roundingMin)
       : entry.durationMin;
-    const narrative = previousDraft?.narrative ?? entry.narrative;
+    const { narrative } =
+      previousDraft && isDraftEdited(previousDraft) ? previousDraft : entry;
     dispatch(
       reviewNewEntry({
         ...getEntryFields(entry),

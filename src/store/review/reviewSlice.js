@@ -1,5 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
-import { draftRemoved } from '../drafts/draftsSlice';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { draftRemoved, selectDrafts } from '../drafts/draftsSlice';
 
 const CLOSED_REVIEW = { draftIds: [], index: 0 };
 
@@ -26,3 +26,10 @@ export const selectReview = state => state.review;
 
 export const selectReviewedDraft = ({ review, drafts }) =>
   drafts[review.draftIds[review.index]];
+
+/** The drafts that are not in the open Review sheet. */
+export const selectWaitingDrafts = createSelector(
+  [selectDrafts, selectReview],
+  (drafts, { draftIds }) =>
+    drafts.filter(draft => !draftIds.includes(draft.id)),
+);

@@ -1,0 +1,90 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { useStore } from 'react-redux';
+import { selectRecognizerHints } from '../store/drafts/entryParserSelectors';
+import { selectLocale } from '../store/settings/settingsSlice';
+import { useServices } from './ServicesContext';
+
+const DictationContext = createContext(null);
+
+/**
+ * Shares one dictation between the mic on Log and the listening panel, which
+ * is rendered above the tab bar. A modal would end the touch that holds the mic.
+ */
+export function DictationProvider({ children }) {
+  const store = useStore();
+  const { transcriber, haptics } = useServices();
+  const [session, setSession] = useState(null);
+
+  // Touch events can arrive faster than renders, so the controls read the session from a ref.
+  const sessionRef = useRef(null);
+
+  const controls = useMemo(() => {
+    function updateSession(nextSession) {
+      sessionRef.current = nextSession;
+      setSession(nextSession);
+    }
+
+    return {
+      end: () => updateSession(null),
+      start({ isHeld }) {
+        if (!sessionRef.current) {
+          updateSession({
+            status: isHeld ? 'held' : 'handsFree',
+            startedAtMs: Date.now(),
+          });
+          haptics.play('micStart');
+          transcriber.start(selectLocale(store.getState()), {
+            hints: selectRecognizerHints(store.getState()),
+          });
+        }
+      },
+      continueHandsFree() {
+        if (sessionRef.current?.status === 'held') {
+          updateSession({ ...sessionRef.current, status: 'handsFree' });
+        }
+      },
+      stop() {
+        if (sessionRef.current && sessionRef.current.status !== 'finishing') {
+          updateSession({ ...sessionRef.current, status: 'finishing' });
+          haptics.play('micStop');
+          transcriber.stop();
+        }
+      },
+      cancel() {
+        if (sessionRef.current) {
+          updateSession(null);
+          haptics.play('micStop');
+          transcriber.cancel();
+        }
+      },
+    };
+  }, [haptics, store, transcriber]);
+
+  useEffect(() => {
+    const removeListeners = ['final', 'error'].map(event =>
+      transcriber.addListener(event, controls.end),
+    );
+    return () => {
+      removeListeners.forEach(removeListener => removeListener());
+      controls.cancel();
+    };
+  }, [controls, transcriber]);
+
+  const dictation = useMemo(
+    () => ({ session, ...controls }),
+    [session, controls],
+  );
+  return <DictationContext value={dictation}>{children}</DictationContext>;
+}
+
+/** session is null, or `{ status, startedAtMs }` with status 'held', 'handsFree' or 'finishing'. */
+export function useDictation() {
+  return useContext(DictationContext);
+}
