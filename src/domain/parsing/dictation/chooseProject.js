@@ -3,7 +3,7 @@ import maxBy from 'lodash-es/maxBy';
 import orderBy from 'lodash-es/orderBy';
 import uniq from 'lodash-es/uniq';
 import { NO_PROJECT } from '../draft';
-import { STRENGTH } from './nameCandidates';
+import { STRENGTH, isWeakName } from './nameCandidates';
 
 const NEAR_TIE_SCORE = 1;
 
@@ -74,7 +74,10 @@ function chooseEmbeddedName(names, unknownName) {
   const isOtherNameStated =
     unknownName?.hasMatterNoun ||
     (unknownName?.isDistinctive && unknownName.followsField);
+  // "Lease rejection" in "cap on lease rejection damages" is a topic.
+  const isTopic = name?.isOrdinary && !name.position.endsPhrase;
   return !isOtherNameStated &&
+    !isTopic &&
     wholeNames.every(other => other === name || agrees(other, name))
     ? name
     : undefined;
@@ -131,13 +134,31 @@ export function chooseProject(names, findUnknownName) {
       : unresolved;
   }
 
+  const precedingName =
+    !name.position.isLeading && name.isNamed && findUnknownName([name]);
+  // "Tillman supplier agreement" is probably not the known project "Supplier Agreement".
+  if (
+    precedingName?.end === name.start &&
+    precedingName.isDistinctive &&
+    precedingName.followsField &&
+    precedingName.hasNarrative &&
+    !name.followsPause
+  ) {
+    return {
+      ...unresolved,
+      unknownName: { start: precedingName.start, end: name.end },
+    };
+  }
+
   const { projects, usedNames } = narrowProjects(name, names);
   const isClientOnly = usedNames.every(other => other.isClientOnly);
   const unknownName = isClientOnly ? findUnknownName(usedNames) : null;
   const isOtherProjectStated =
     isClientOnly &&
     (conflictingClient !== undefined ||
-      names.some(other => other.isClosed && other.isNamed) ||
+      names.some(
+        other => other.isClosed && (other.isNamed || other.start === name.end),
+      ) ||
       (unknownName?.followsField &&
         (unknownName.hasMatterNoun || unknownName.precedesField)));
   const project = isOtherProjectStated ? null : getOnlyItem(projects);
@@ -146,7 +167,7 @@ export function chooseProject(names, findUnknownName) {
       ? uniq(projects.map(other => other.clientId))
       : name.clientIds,
   );
-  const isWeak = name.strength < STRENGTH.distinctive && !name.isWhole;
+  const isWeak = isWeakName(name);
   return {
     projectMatch: {
       ...NO_PROJECT,

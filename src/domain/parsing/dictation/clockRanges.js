@@ -6,7 +6,8 @@ import {
   HOUR_UNITS,
   MINUTE_UNITS,
   MORNING_PHRASES,
-  RANGE_WORDS,
+  RANGE_LINKS,
+  RANGE_OPENERS,
 } from '../wordLists/timeWords';
 import { isDigits, readInteger } from './numbers';
 
@@ -103,16 +104,18 @@ function skipRangeWord(tokens, index, opener) {
   if (/^\.? ?[-–] ?$/.test(token?.gap ?? '')) {
     return index;
   }
-  const isRangeWord =
-    opener === 'between' ? token?.key === 'and' : RANGE_WORDS.has(token?.key);
-  return isRangeWord ? index + 1 : null;
+  if (opener === 'between') {
+    return token?.key === 'and' ? index + 1 : null;
+  }
+  const end = skipPhrase(tokens, index, RANGE_LINKS);
+  return end > index ? end : null;
 }
 
 /** Reads "from 2 to 3:30", "9:15-11 a.m." or "between ten and noon" as a Duration. */
 export function readClockRange(tokens, index) {
-  const { key } = tokens[index];
-  const opener = key === 'from' || key === 'between' ? key : null;
-  const first = readClockTime(tokens, opener ? index + 1 : index);
+  const firstStart = skipPhrase(tokens, index, RANGE_OPENERS);
+  const opener = firstStart > index ? tokens[index].key : null;
+  const first = readClockTime(tokens, firstStart);
   const secondStart = first && skipRangeWord(tokens, first.end, opener);
   const second = secondStart && readClockTime(tokens, secondStart);
   const nextKey = second && getNextKey(tokens, second.end);

@@ -16,6 +16,7 @@ import {
   TIMES_OF_DAY,
   WEEKDAYS,
 } from '../wordLists/timeWords';
+import { readDuration } from './durationGrammar';
 import { isArticle, readInteger, readOrdinal } from './numbers';
 
 const WEEKDAY_MODIFIERS = createPhraseSet(['last|this|this_past|past']);
@@ -60,6 +61,14 @@ function pickPastDate(dates, today) {
   return dates.find(date => isCalendarDate(date) && date <= today);
 }
 
+/** In "the statement for December 15 minutes" the number is a duration. */
+function readDayNumber(tokens, index) {
+  const number = readInteger(tokens, index);
+  return number && readDuration(tokens, index)?.form === 'integer'
+    ? number
+    : null;
+}
+
 function readMonthAndDay(tokens, index) {
   const written = /^(\d\d?)\/(\d\d?)(?:\/(?:20)?(\d\d))?$/.exec(
     tokens[index].key,
@@ -70,7 +79,7 @@ function readMonthAndDay(tokens, index) {
   }
   const skipThe = start => (tokens[start]?.key === 'the' ? start + 1 : start);
   const readDay = start =>
-    readOrdinal(tokens, start) ?? readInteger(tokens, start);
+    readOrdinal(tokens, start) ?? readDayNumber(tokens, start);
   if (MONTHS.has(tokens[index].key)) {
     const day = readDay(skipThe(index + 1));
     return (

@@ -91,7 +91,8 @@ function readUnit(tokens, start, amount) {
   if (isPart && getNextKey(tokens, index) === 'of') {
     index += 1;
   }
-  if (!Number.isInteger(amount.value) && isArticle(getNextKey(tokens, index))) {
+  const isFraction = amount.value < 1 || amount.form === 'mixedNumber';
+  if (isFraction && isArticle(getNextKey(tokens, index))) {
     index += 1;
   }
   index = skipPhrase(tokens, index, UNIT_ADJECTIVES);
@@ -103,7 +104,12 @@ function readUnit(tokens, start, amount) {
   const isUnit = countsMinutes
     ? amount.value >= 1 && amount.form !== 'spokenDecimal'
     : HOUR_UNITS.has(key);
-  return isUnit && !tokens[start].followsPause
+  // The "H" of "H-1B" is no unit.
+  const isPrefix =
+    key?.length === 1 &&
+    !tokens[unitIndex].isJoined &&
+    tokens[unitIndex + 1]?.isJoined;
+  return isUnit && !isPrefix && !tokens[start].followsPause
     ? {
         key,
         end: unitIndex + 1,
@@ -122,7 +128,10 @@ function isBareMinutes(tokens, start, { value, end }) {
   if (tokens[start].isJoined || !next || next.followsPause) {
     return true;
   }
-  const isCount = next.key.endsWith('s') && isOrdinaryWord(next.key);
+  const isCount =
+    /[^su]s$/.test(next.key) &&
+    isOrdinaryWord(next.key) &&
+    !CONNECTOR_WORDS.has(next.key);
   return (
     value >= 5 &&
     !isCount &&

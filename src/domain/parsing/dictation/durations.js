@@ -9,7 +9,12 @@ import {
   SEQUENCE_MARKERS,
   WORDS_BEFORE_COMMAND_NOUN,
 } from '../wordLists/connectors';
-import { DETERMINERS, REFERENCE_NOUNS } from '../wordLists/grammarWords';
+import {
+  DETERMINERS,
+  REFERENCE_NOUNS,
+  SECTION_NOUNS,
+} from '../wordLists/grammarWords';
+import { DOCUMENT_VERBS } from '../wordLists/narrativeWords';
 import {
   MONTHS,
   RESCHEDULING_WORDS,
@@ -19,8 +24,9 @@ import {
 } from '../wordLists/timeWords';
 import { readClockRange } from './clockRanges';
 import { readDuration, readEstimate } from './durationGrammar';
-import { EDGE, isField, skipPhrasesBackward } from './layout';
+import { EDGE, isField, skipLeadIn, skipPhrasesBackward } from './layout';
 import { isArticle } from './numbers';
+import { isNarrativeOpener } from './wordClasses';
 
 /** How likely each form is the time worked, before its surroundings are weighed. */
 const FORM_SCORES = {
@@ -69,7 +75,9 @@ function skipCommand(tokens, end, durationEnd) {
   const previousKey = getPreviousKey(tokens, start);
   const nextKey = getNextKey(tokens, durationEnd);
   const isNoun =
-    DETERMINERS.has(previousKey) || WORDS_BEFORE_COMMAND_NOUN.has(previousKey);
+    DETERMINERS.has(previousKey) ||
+    DOCUMENT_VERBS.has(previousKey) ||
+    WORDS_BEFORE_COMMAND_NOUN.has(previousKey);
   const isCommand =
     end - start > 1 ||
     ['put', 'add'].includes(tokens[start].key) ||
@@ -83,7 +91,7 @@ function skipCommand(tokens, end, durationEnd) {
 function createMention(tokens, start, duration) {
   const amountStart = skipPhrasesBackward(tokens, start, APPROXIMATORS);
   const leadInStart = Math.min(
-    skipPhraseBackward(tokens, amountStart, DURATION_LEAD_INS),
+    skipLeadIn(tokens, amountStart, DURATION_LEAD_INS),
     skipCommand(tokens, amountStart, duration.end),
   );
   const hasFor = getPreviousKey(tokens, leadInStart) === 'for';
@@ -139,6 +147,15 @@ function scoreNeighbor(neighbor, hasPause) {
   return hasPause ? 1 : 0;
 }
 
+/** After an unknown name, only the narrative that follows shows that "1.2" is a field. */
+function scoreNextWord(tokens, { end, form }) {
+  const isDecimal =
+    form === 'decimal' || form === 'spokenDecimal' || form === 'tenths';
+  return isDecimal && end < tokens.length && isNarrativeOpener(tokens[end])
+    ? 2
+    : 0;
+}
+
 function isRescheduling(tokens, { start, form }) {
   return (
     form.endsWith('Range') &&
@@ -170,19 +187,20 @@ function getPenaltyBefore(tokens, mention) {
     return 3;
   }
   const isReference =
-    REFERENCE_NOUNS.has(previousKey) &&
+    (form === 'decimal' ? SECTION_NOUNS : REFERENCE_NOUNS).has(previousKey) &&
     FORM_SCORES[form] < FORM_SCORES.spokenDecimal &&
     minutes >= 60;
   const isMeetingMinutes = MONTHS.has(previousKey) && countsMinutes;
   return isReference || isMeetingMinutes ? 2 : 0;
 }
 
-function getPenaltyAfter(tokens, { end, form }) {
+function getPenaltyAfter(tokens, { end, form, hasLeadIn }, before) {
   const nextKey = getNextKey(tokens, end);
   const isRate =
     isArticle(nextKey) &&
     /^(?:day|week|month|year)$/.test(tokens[end + 1]?.key);
-  const isPartOfSomething = nextKey === 'of' && form !== 'unit';
+  const isPartOfSomething =
+    nextKey === 'of' && (form !== 'unit' || (!before && !hasLeadIn));
   return WORDS_AFTER_NARRATIVE_TIME.has(nextKey) || isRate || isPartOfSomething
     ? 2
     : 0;
@@ -204,10 +222,13 @@ export function scoreDuration(tokens, mention, surroundings) {
   return (
     FORM_SCORES[form] +
     scoreNeighbor(before, followsPause) +
-    scoreNeighbor(after, precedesPause) +
+    Math.max(
+      scoreNeighbor(after, precedesPause),
+      scoreNextWord(tokens, mention),
+    ) +
     (mention.hasLeadIn || mention.followsSequenceMarker ? 2 : 0) -
     (before ? 0 : getPenaltyBefore(tokens, mention)) -
-    (after ? 0 : getPenaltyAfter(tokens, mention)) -
+    (after ? 0 : getPenaltyAfter(tokens, mention, before)) -
     (minutes > LIMITS.durationMin ? 2 : 0) -
     (isItemized ? 1 : 0) +
     (before && mention.isAttribute ? 1 : 0)

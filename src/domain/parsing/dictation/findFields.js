@@ -107,7 +107,10 @@ export function findFields(tokens, { nameIndex, today }) {
   );
   const freeDates = possibleDates.filter(date => !isDurationOrName[date.start]);
   const likelyNames = possibleNames.filter(
-    name => name.strength >= STRENGTH.distinctive || name.hasPreposition,
+    name =>
+      name.strength >= STRENGTH.distinctive ||
+      name.isWhole ||
+      name.hasPreposition,
   );
 
   const durations = selectDurations(

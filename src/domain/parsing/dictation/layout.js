@@ -11,7 +11,8 @@
  */
 import { skipPhrase, skipPhraseBackward } from '../phrases';
 import { CONNECTOR_WORDS } from '../wordLists/connectors';
-import { CORRECTION_MARKERS } from '../wordLists/grammarWords';
+import { getPreviousKey } from '../tokens';
+import { CORRECTION_MARKERS, PREPOSITIONS } from '../wordLists/grammarWords';
 
 /** The neighbor of a mention that starts or ends the entry. */
 export const EDGE = { type: 'edge' };
@@ -36,6 +37,18 @@ export function isField(neighbor) {
 
 export function overlaps(first, second) {
   return first.start < second.end && second.start < first.end;
+}
+
+/** Like skipPhraseBackward, but leaves the object of a preposition: "it" in "report on it took an hour". */
+export function skipLeadIn(tokens, end, phraseSet) {
+  const start = skipPhraseBackward(tokens, end, phraseSet);
+  const isObject =
+    start < end &&
+    PREPOSITIONS.has(getPreviousKey(tokens, start)) &&
+    ['it', 'that', 'this', 'all'].includes(tokens[start].key);
+  return isObject
+    ? skipPhraseBackward(tokens, end, phraseSet, start + 1)
+    : start;
 }
 
 /** Returns the end of the run of phrases that starts at start. */

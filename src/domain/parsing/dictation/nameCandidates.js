@@ -33,6 +33,11 @@ const NEAR_TIE_MARGIN = 0.08;
 const MIN_LONE_WORD_SIMILARITY = 0.75;
 const MIN_PARTIAL_SIMILARITY = 0.8;
 
+/** Returns whether candidate is only part of a name, in words that any narrative could contain. */
+export function isWeakName(candidate) {
+  return candidate.strength < STRENGTH.distinctive && !candidate.isWhole;
+}
+
 /** "Harbor" alone is not all of "Harbor Co", since it is as much a part of "Harbor Point". */
 function isWholeMatch({ label, wordCount, significantCount }) {
   return (
@@ -53,7 +58,11 @@ function isPlausibleMatch(match, isOrdinary) {
     return true;
   }
   if (match.wordCount === 1) {
-    return !isOrdinary && match.similarity >= MIN_LONE_WORD_SIMILARITY;
+    return (
+      !isOrdinary &&
+      !isOrdinaryWord(match.label.words[match.wordEnd - 1]) &&
+      match.similarity >= MIN_LONE_WORD_SIMILARITY
+    );
   }
   return isWholeMatch(match) || match.similarity >= MIN_PARTIAL_SIMILARITY;
 }
@@ -121,8 +130,14 @@ function createCandidate(tokens, range) {
     similarity,
     projects,
     clientIds: uniq([...namedClientIds, ...listClientIds(projects)]),
-    isClientOnly: labels.every(label => label.kind === 'client'),
+    isClientOnly:
+      namedClientIds.length > 0 &&
+      projects.every(project => namedClientIds.includes(project.clientId)) &&
+      !bestMatches.some(
+        match => match.label.kind !== 'client' && isWholeMatch(match),
+      ),
     isClosed: projects.length === 0 && namedClientIds.length === 0,
+    isOrdinary,
     isMatterNumber: labels[0].kind === 'number',
     // "Review" or "2026" may be part of a name, but does not stand for it.
     isFragment:
@@ -186,6 +201,7 @@ function joinCandidates(first, second) {
     projects,
     clientIds: uniq(listClientIds(projects)),
     isWhole: true,
+    isOrdinary: first.isOrdinary && second.isOrdinary,
     firstPart: first,
     lastPart: second,
   };

@@ -1,6 +1,8 @@
 /** Decides which name candidates stand where a project is named. */
+import last from 'lodash-es/last';
 import orderBy from 'lodash-es/orderBy';
 import sortBy from 'lodash-es/sortBy';
+import { getWordKey } from '../names/nameKeys';
 import { skipPhraseBackward } from '../phrases';
 import { getNextKey, getPreviousKey } from '../tokens';
 import {
@@ -21,24 +23,35 @@ import {
 } from '../wordLists/grammarWords';
 import { GENERIC_NAME_WORDS } from '../wordLists/nameWords';
 import { DOCUMENT_VERBS, WORK_WORDS } from '../wordLists/narrativeWords';
-import { EDGE, isField } from './layout';
-import { STRENGTH } from './nameCandidates';
+import { EDGE, isField, skipLeadIn } from './layout';
+import { STRENGTH, isWeakName } from './nameCandidates';
 import { isNarrativeOpener, isOrdinaryWord, isVerbForm } from './wordClasses';
 
 const MIN_EMBEDDED_SIMILARITY = 0.85;
+const STRENGTH_SCORES = {
+  [STRENGTH.ordinaryWord]: 0,
+  [STRENGTH.ordinaryWords]: 2,
+  [STRENGTH.distinctive]: 3.5,
+  [STRENGTH.whole]: 5,
+};
+
+/** Returns the start of "matter" in "matter 1042"; "case administration" and "in case" hold no label. */
+function skipLabel(tokens, { start, strength, isWhole, isMatterNumber }) {
+  const labelStart = skipPhraseBackward(tokens, start, NAME_LABELS);
+  const isName = isWhole || strength >= STRENGTH.distinctive;
+  const isIdiom =
+    !isMatterNumber && getPreviousKey(tokens, labelStart) === 'in';
+  return isName && !isIdiom ? labelStart : start;
+}
 
 /** Adds the connectors before a name, as in "charge it to the" or "on matter number". */
 export function createNameMention(tokens, candidate) {
   const { start } = candidate;
-  const labelStart = skipPhraseBackward(tokens, start, NAME_LABELS);
+  const labelStart = skipLabel(tokens, candidate);
   const articleStart = tokens[labelStart].followsPause
     ? labelStart
     : skipPhraseBackward(tokens, labelStart, NAME_ARTICLES);
-  const leadInStart = skipPhraseBackward(
-    tokens,
-    articleStart,
-    PROJECT_LEAD_INS,
-  );
+  const leadInStart = skipLeadIn(tokens, articleStart, PROJECT_LEAD_INS);
   const prepositionStart = tokens[articleStart].followsPause
     ? articleStart
     : skipPhraseBackward(tokens, articleStart, PROJECT_PREPOSITIONS);
@@ -114,7 +127,7 @@ function continuesSentence(tokens, { outerStart, strength }) {
     [undefined, 'and'].includes(getPreviousKey(tokens, outerStart - 1));
   const isSurname =
     strength < STRENGTH.whole &&
-    (previousKey.length === 1 ||
+    (/^[a-z]$/.test(previousKey) ||
       (/^[A-Z]/.test(tokens[outerStart - 1].text) &&
         !isOrdinaryWord(previousKey)));
   return (
@@ -124,7 +137,9 @@ function continuesSentence(tokens, { outerStart, strength }) {
     previousKey === 'and' ||
     isObject ||
     isSurname ||
-    tokens[outerStart - 1].triggerWord !== undefined
+    PREPOSITIONS.has(
+      last(tokens[outerStart - 1].triggerWord?.expansion.split(' ')),
+    )
   );
 }
 
@@ -147,6 +162,7 @@ function describePosition(tokens, mention, surroundings) {
       endsPhrase ||
       isNarrativeOpener(next) ||
       (before !== null && next.key === 'for'),
+    precedesVerb: next !== undefined && isVerbForm(next.key),
     isAnnounced:
       mention.hasLeadIn ||
       (mention.hasLabel &&
@@ -154,13 +170,40 @@ function describePosition(tokens, mention, surroundings) {
       (hasMatter && (mention.hasPreposition || before !== null)),
     hasPreposition:
       mention.hasPreposition ||
-      (before !== null && precedingKeys.some(token => token.key === 'to')),
+      (before !== null &&
+        precedingKeys.some(
+          token => token.key === 'to' || token.key === 'against',
+        )),
     isInSentence:
       before === null &&
       !mention.hasPreposition &&
       !mention.hasLeadIn &&
+      !mention.hasLabel &&
       continuesSentence(tokens, mention),
   };
+}
+
+/** Returns whether the words after a partial name make it another name: "Smith arbitration, drafted", "Smith v. Brown". */
+function continuesName(tokens, { end, hasArticle, isClientOnly, similarity }) {
+  const { key } = tokens[end];
+  if (
+    similarity < 1 ||
+    getWordKey(tokens[end]) === 'v' ||
+    key === 'and' ||
+    !isOrdinaryWord(key)
+  ) {
+    return true;
+  }
+  const isNameEnd = token =>
+    token !== undefined &&
+    (token.followsPause ||
+      isVerbForm(token.key) ||
+      MATTER_NOUNS.has(token.key));
+  return (
+    hasArticle &&
+    !isClientOnly &&
+    (isNameEnd(tokens[end + 1]) || isNameEnd(tokens[end + 2]))
+  );
 }
 
 /** The less a candidate looks like a name, the more its position must say that it is one. */
@@ -173,9 +216,7 @@ function isNamingPosition(tokens, mention, position) {
   if (mention.strength === STRENGTH.whole) {
     const nextKey = tokens[mention.outerEnd]?.key;
     const continuesClause =
-      nextKey === 'and' ||
-      PREPOSITIONS.has(nextKey) ||
-      isVerbForm(nextKey ?? '');
+      nextKey === 'and' || PREPOSITIONS.has(nextKey) || position.precedesVerb;
     return (
       isLeading ||
       isTrailing ||
@@ -202,8 +243,11 @@ function isNamingPosition(tokens, mention, position) {
   }
   if (mention.strength === STRENGTH.distinctive) {
     return isLeading
-      ? precedesNarrative
+      ? precedesNarrative || !continuesName(tokens, mention)
       : isTrailing || (hasPreposition && endsPhrase);
+  }
+  if (isLeading && mention.isWhole) {
+    return true;
   }
   if (isLeading) {
     return hasPreposition || mention.strength === STRENGTH.ordinaryWords
@@ -215,6 +259,23 @@ function isNamingPosition(tokens, mention, position) {
     isTrailing &&
     (hasPreposition || startsPhrase)
   );
+}
+
+/** In "email Harbor Co on the lease dispute" and "deed of trust Ferraro Adversary" only the second name is a field. */
+function startsInNarrative({ firstPart, lastPart }, position) {
+  if (
+    !firstPart ||
+    position.startsPhrase ||
+    position.hasPreposition ||
+    position.isAnnounced
+  ) {
+    return false;
+  }
+  const isProjectName =
+    firstPart.isWhole && !firstPart.isClientOnly && !firstPart.isMatterNumber;
+  return lastPart.start > firstPart.end
+    ? !isProjectName || position.isInSentence
+    : isWeakName(firstPart) && lastPart.isWhole;
 }
 
 /** Returns whether the last word of a partial name is rather the first word of the narrative. */
@@ -260,18 +321,41 @@ function scoreNeighbor(neighbor, hasPause) {
   return (neighbor === EDGE ? 1.5 : 0) + (hasPause ? 1 : 0);
 }
 
-function scoreName(mention, surroundings, position) {
+/** Part of a name outranks a whole name only after "2 hours on" or "charge it to". */
+function getMaxScore(mention, position) {
+  if (mention.isWhole || position.isAnnounced) {
+    return Infinity;
+  }
+  if (position.isLeading && position.hasPreposition) {
+    return position.endsPhrase || position.precedesVerb ? Infinity : 7.5;
+  }
+  return mention.strength + (position.isLeading ? 1.5 : 0.5);
+}
+
+/** A bare "on" after the narrative often gives its topic, as in "hearing on cash collateral". */
+function scorePreposition(tokens, mention, { hasPreposition, isLeading }) {
+  if (!hasPreposition) {
+    return 0;
+  }
+  if (isLeading) {
+    return 3;
+  }
+  return mention.hasArticle || tokens[mention.start - 1].key === 'for' ? 2 : 0;
+}
+
+function scoreName(tokens, mention, surroundings, position) {
   const { before, after, followsPause, precedesPause } = surroundings;
-  return (
-    mention.strength * 1.5 -
+  const score =
+    STRENGTH_SCORES[mention.strength] -
     (1 - mention.similarity) * 10 +
     scoreNeighbor(before, followsPause) +
     scoreNeighbor(after, precedesPause) +
     (position.startsPhrase && position.endsPhrase ? 2 : 0) +
-    (position.isLeading && position.precedesNarrative ? 1 : 0) +
+    (position.isLeading && position.precedesNarrative ? 2 : 0) +
+    (mention.isWhole && !mention.isOrdinary ? 1.5 : 0) +
     (position.isAnnounced ? 3 : 0) +
-    (position.hasPreposition && position.isLeading ? 2 : 0)
-  );
+    scorePreposition(tokens, mention, position);
+  return Math.min(score, getMaxScore(mention, position));
 }
 
 function judgeName(tokens, candidate, getSurroundings) {
@@ -280,7 +364,10 @@ function judgeName(tokens, candidate, getSurroundings) {
     : candidate;
   const surroundings = getSurroundings(mention);
   const position = describePosition(tokens, mention, surroundings);
-  if (takesNarrativeWord(tokens, mention, position)) {
+  if (
+    startsInNarrative(mention, position) ||
+    takesNarrativeWord(tokens, mention, position)
+  ) {
     return null;
   }
   const isNamed = isNamingPosition(tokens, mention, position);
@@ -293,7 +380,7 @@ function judgeName(tokens, candidate, getSurroundings) {
         ...surroundings,
         position,
         isNamed,
-        score: isNamed ? scoreName(mention, surroundings, position) : 0,
+        score: isNamed ? scoreName(tokens, mention, surroundings, position) : 0,
       }
     : null;
 }

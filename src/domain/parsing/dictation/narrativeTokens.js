@@ -74,7 +74,7 @@ function skipClosingClauses(tokens, { start, end }) {
 }
 
 /** Returns the start of the narrative in its first run, after "for" in "2 hours for drafting". */
-function skipLeadIn(tokens, start, hasProject) {
+function skipNarrativeLeadIn(tokens, start, hasProject) {
   const end = skipPhrase(tokens, start, NARRATIVE_LEAD_INS);
   const isOpening = skipPhrase(tokens, start, NARRATIVE_OPENINGS) > start;
   // Without a project, "on the Vandermeer matter" may be all that says whose work it was.
@@ -103,7 +103,7 @@ export function markRemovedTokens(tokens, mentions) {
     let end =
       run.end < tokens.length ? skipClosingClauses(tokens, run) : run.end;
     if (runIndex === 0 && run.start > 0) {
-      start = skipLeadIn(tokens, start, hasProject);
+      start = skipNarrativeLeadIn(tokens, start, hasProject);
     }
     if (runIndex === 0) {
       start = skipPhrases(tokens, start, GREETINGS);

@@ -136,7 +136,12 @@ function readDecimalDigits(tokens, index, isUnit) {
 export function readSpokenDecimal(tokens, index, isUnit) {
   const { key } = tokens[index];
   if (DECIMAL_POINTS.includes(key)) {
-    return readDecimalDigits(tokens, index + 1, isUnit);
+    const digits = readDecimalDigits(tokens, index + 1, isUnit);
+    // In "one open point one point two" the number starts at the next token.
+    return digits &&
+      !['point', 'tenths', 'minutes'].includes(getNextKey(tokens, digits.end))
+      ? digits
+      : null;
   }
   const whole = ZERO_WORDS.has(key)
     ? { value: 0, end: index + 1 }
@@ -155,7 +160,11 @@ export function readSpokenDecimal(tokens, index, isUnit) {
 
 /** Reads "two and a half" or "1 1/2". */
 export function readMixedNumber(tokens, index) {
-  const whole = readInteger(tokens, index);
+  const whole =
+    readInteger(tokens, index) ??
+    (getNextKey(tokens, index + 1) === 'and'
+      ? readHomophone(tokens, index)
+      : null);
   if (!whole) {
     return null;
   }

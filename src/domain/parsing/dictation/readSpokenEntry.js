@@ -7,6 +7,7 @@ import { getCharacterRange } from '../tokens';
 import { chooseProject } from './chooseProject';
 import { listWithCorrected } from './corrections';
 import { CERTAIN_DURATION_SCORE } from './durations';
+import { isWeakName } from './nameCandidates';
 import { listRuns, markMentions, markRemovedTokens } from './narrativeTokens';
 import { readTriggerWord } from './spokenTriggers';
 import { findUnknownName } from './unknownName';
@@ -47,6 +48,16 @@ function createNarrative(transcript, sourceRange, edits) {
   );
 }
 
+/** In "case administration, point three" the words that resemble a name are all the narrative there is. */
+function isWholeNarrative(tokens, name, otherMentions) {
+  return (
+    isWeakName(name) &&
+    !name.position.hasPreposition &&
+    !name.position.isAnnounced &&
+    !markRemovedTokens(tokens, [name, ...otherMentions]).includes(false)
+  );
+}
+
 function listWarnings(tokens, rivalDurations, billableMentions) {
   return [
     ...(rivalDurations.length > 0 ? [{ code: 'conflictingDurations' }] : []),
@@ -79,12 +90,12 @@ export function readSpokenEntry(
     .filter(Boolean)
     .flatMap(listWithCorrected);
   const { projectMatch, usedNames, isUncertain, unknownName } = chooseProject(
-    fields.names,
+    fields.names.filter(name => !isWholeNarrative(tokens, name, otherMentions)),
     names =>
       findUnknownName(
         tokens,
         markMentions(tokens, [
-          ...otherMentions,
+          ...otherMentions.filter(mention => mention.certainty !== 'uncertain'),
           ...names.filter(name => name.isNamed),
         ]),
       ),

@@ -5,10 +5,12 @@ import { BILLABLE_LEAD_INS, POLITE_LEAD_INS } from '../wordLists/connectors';
 import {
   AMBIGUOUS_NON_BILLABLE_PHRASES,
   BILLABLE_PHRASES,
+  BILLING_COMMANDS,
   NON_BILLABLE_PHRASES,
   TIMER_PHRASES,
   WORDS_BEFORE_NARRATIVE_STATUS,
 } from '../wordLists/statusPhrases';
+import { skipLeadIn } from './layout';
 import { isNarrativeOpener } from './wordClasses';
 
 // "Non-billable" is read before "billable", which is part of it.
@@ -19,6 +21,7 @@ const STATUSES = [
     AMBIGUOUS_NON_BILLABLE_PHRASES,
     { type: 'billable', billable: false, isAmbiguous: true },
   ],
+  [BILLING_COMMANDS, { type: 'billable', billable: true, isCommand: true }],
   [TIMER_PHRASES, { type: 'timer' }],
 ];
 
@@ -28,13 +31,11 @@ export function findStatuses(tokens, isReserved) {
   const mentions = [];
   for (const [phrases, status] of STATUSES) {
     for (const { start, end } of findPhrases(tokens, phrases)) {
-      if (!isTaken[start]) {
+      const isAssignment =
+        status.isCommand && end < tokens.length && !tokens[end].followsPause;
+      if (!isTaken[start] && !isAssignment) {
         isTaken.fill(true, start, end);
-        const leadInStart = skipPhraseBackward(
-          tokens,
-          start,
-          BILLABLE_LEAD_INS,
-        );
+        const leadInStart = skipLeadIn(tokens, start, BILLABLE_LEAD_INS);
         mentions.push({
           ...status,
           start,
@@ -57,7 +58,10 @@ export function isStatedStatus(tokens, mention, surroundings) {
   if (mention.type === 'timer') {
     return before !== null || (followsPause && endsPhrase);
   }
-  if (mention.isAmbiguous) {
+  if (
+    mention.isAmbiguous &&
+    (startsPhrase || tokens[mention.start].key !== 'pro')
+  ) {
     return (
       (before !== null || mention.hasLeadIn || after !== null) &&
       startsPhrase &&
@@ -72,7 +76,10 @@ export function isStatedStatus(tokens, mention, surroundings) {
   const previousKey = getPreviousKey(tokens, mention.outerStart);
   const isInSentence =
     WORDS_BEFORE_NARRATIVE_STATUS.has(previousKey) &&
-    !(previousKey === 'and' && mention.end - mention.outerStart > 2);
+    !(
+      previousKey === 'and' &&
+      (mention.isCommand || mention.end - mention.outerStart > 2)
+    );
   return startsPhrase
     ? endsPhrase || isNarrativeOpener(tokens[mention.end])
     : after !== null && !isInSentence;

@@ -76,7 +76,11 @@ export function findUnknownName(tokens, isFieldToken) {
           (name?.precedesField && wordCount > name.end - name.start)
         : name?.hasMatterNoun || (name?.isDistinctive && name.precedesField);
       if (name && isNamePosition) {
-        return { ...name, followsField };
+        return {
+          ...name,
+          followsField,
+          hasNarrative: wordCount > name.end - name.start,
+        };
       }
       followsField = false;
       hasPreposition = false;

@@ -1,3 +1,5 @@
+import { CONNECTOR_WORDS } from '../wordLists/connectors';
+import { PREPOSITIONS } from '../wordLists/grammarWords';
 import {
   ORDINARY_WORDS,
   VERB_LIKE_NOUNS,
@@ -5,7 +7,11 @@ import {
 } from '../wordLists/narrativeWords';
 
 export function isVerbForm(key) {
-  return /^[a-z]{2,}(?:ed|ing)$/.test(key) && !VERB_LIKE_NOUNS.has(key);
+  return (
+    /^[a-z]{2,}(?:ed|ing)$/.test(key) &&
+    !VERB_LIKE_NOUNS.has(key) &&
+    !PREPOSITIONS.has(key)
+  );
 }
 
 /** Returns whether a narrative would typically start with token. */
@@ -23,7 +29,9 @@ export function isOrdinaryWord(key) {
     key.length < 3 ||
     /^\d/.test(key) ||
     ORDINARY_WORDS.has(key) ||
+    CONNECTOR_WORDS.has(key) ||
     ORDINARY_WORDS.has(key.replace(/ies$/, 'y').replace(/s$/, '')) ||
+    PREPOSITIONS.has(key) ||
     (key.endsWith('ed') && isVerbForm(key))
   );
 }

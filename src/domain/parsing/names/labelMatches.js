@@ -22,6 +22,10 @@ import {
 
 // Any two short words sound like some name, so joined words must also be spelled like it.
 const MIN_JOINED_SIMILARITY = 0.75;
+// Below this, words that sound different are different names: "O'Connor" and "O'Connell".
+const MIN_MISSPELLED_SIMILARITY = 0.7;
+// More labels than this share only common words, which confirm nothing.
+const MAX_EXPECTED_WORD_COUNT = 8;
 
 /** "Call away" is "Calloway", but "conversion I" is not a misheard "conversion". */
 function isSimilarWhenJoined(partKeys, word, similarity) {
@@ -50,7 +54,7 @@ function lookUpWord(nameIndex, key, partKeys) {
     const isSimilar =
       tokenCount > 1
         ? isSimilarWhenJoined(partKeys, word, similarity)
-        : similarity >= MIN_SIMILARITY;
+        : soundsSame || similarity >= MIN_MISSPELLED_SIMILARITY;
     if (isSimilar) {
       words.push({ word, similarity });
     }
@@ -112,17 +116,39 @@ function isBetterMatch(match, other) {
   );
 }
 
+/**
+ * Returns the next word of each matched label that key resembles. With
+ * its first words heard, "condo conversation" needs no shortlist.
+ */
+function listExpectedWords(matchesByLabel, key) {
+  if (
+    !matchesByLabel ||
+    matchesByLabel.size > MAX_EXPECTED_WORD_COUNT ||
+    key.length < 5
+  ) {
+    return [];
+  }
+  return Array.from(matchesByLabel.values())
+    .filter(match => match.significantCount > 0 && match.similarity === 1)
+    .map(({ label, wordEnd }) => label.words[wordEnd])
+    .filter(word => word !== key && word?.[0] === key[0])
+    .map(word => ({ word, similarity: scoreSimilarity(key, word, false) }))
+    .filter(({ similarity }) => similarity >= MIN_SIMILARITY);
+}
+
 /** For each token index, returns the best match of each label that ends there. */
 function matchWords(tokens, nameIndex) {
   const wordKeys = tokens.map(getWordKey);
   const matchesByEnd = [];
   for (let start = 0; start < tokens.length; start += 1) {
     for (const { key, end } of listReadings(tokens, wordKeys, start)) {
-      for (const found of lookUpWord(
-        nameIndex,
-        key,
-        wordKeys.slice(start, end),
-      )) {
+      const foundWords = [
+        ...lookUpWord(nameIndex, key, wordKeys.slice(start, end)),
+        ...(end === start + 1
+          ? listExpectedWords(matchesByEnd[start], key)
+          : []),
+      ];
+      for (const found of foundWords) {
         const hit = { start, end, similarity: found.similarity };
         matchesByEnd[end] ??= new Map();
         nameIndex.postingsByWord.get(found.word).forEach(posting => {
@@ -154,7 +180,10 @@ export function findLabelMatches(tokens, nameIndex) {
     const matchesByStart = new Map();
     matchesByLabel.forEach(match => {
       const { label, wordEnd, significantCount, start } = match;
-      if (significantCount > 0 && !LINK_WORDS.has(label.words[wordEnd - 1])) {
+      const endsOnLink =
+        wordEnd < label.words.length &&
+        LINK_WORDS.has(label.words[wordEnd - 1]);
+      if (significantCount > 0 && !endsOnLink) {
         appendToMap(matchesByStart, start, match);
       }
     });

@@ -1,6 +1,10 @@
 import groupBy from 'lodash-es/groupBy';
 import { tokenize } from '../tokens';
-import { GENERIC_NAME_WORDS, LINK_WORDS } from '../wordLists/nameWords';
+import {
+  FINAL_NUMERALS,
+  GENERIC_NAME_WORDS,
+  LINK_WORDS,
+} from '../wordLists/nameWords';
 import { getExactKey, getQualifiedName, getWordKey } from './nameKeys';
 import { appendToMap, createSimilarityIndex } from './similarWords';
 
@@ -72,6 +76,9 @@ function indexWords(labels) {
       singleWords.add(word);
       const posting = { label, wordStart, wordEnd: wordStart + 1 };
       appendToMap(postingsByWord, word, posting);
+      if (posting.wordEnd === label.words.length && FINAL_NUMERALS.has(word)) {
+        appendToMap(postingsByWord, FINAL_NUMERALS.get(word), posting);
+      }
       if (posting.wordEnd < label.words.length) {
         appendToMap(postingsByWord, word + label.words[posting.wordEnd], {
           ...posting,

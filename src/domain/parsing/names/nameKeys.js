@@ -105,6 +105,9 @@ export function listReadings(tokens, wordKeys, start) {
     if (reading.key !== previousKey) {
       readings.push({ key: reading.key, end: index + 1 });
     }
+    if (/['’]s$/.test(token.text)) {
+      readings.push({ key: reading.key.slice(0, -1), end: index + 1 });
+    }
   }
   return readings;
 }

@@ -1,6 +1,6 @@
 /**
- * Finds the indexed words that a misheard word may stand for. Two hash lookups
- * make a shortlist (same sound, or one letter apart), and Fuse scores only that.
+ * Finds the indexed words that a misheard word may stand for. Hash lookups
+ * make a shortlist (same sound or similar spelling), and Fuse scores only that.
  */
 import Fuse from 'fuse.js';
 
@@ -8,6 +8,7 @@ export const MIN_SIMILARITY = 0.6;
 
 const MIN_WORD_LENGTH = 3;
 const MIN_MISSPELLED_LENGTH = 4;
+const PREFIX_LENGTH = 5;
 // Homophones can share few letters ("writes", "rights").
 const SOUND_SIMILARITY_BONUS = 0.15;
 const MIN_SOUND_SIMILARITY = 0.62;
@@ -49,14 +50,18 @@ export function getSoundKey(word) {
   return initial.replace(/[eiouy]/, 'a') + consonants;
 }
 
-function listDeletions(word) {
-  const deletions = [word];
+/** Two words share one of these keys when they are one letter apart or start alike. */
+function listSpellingKeys(word) {
+  const keys =
+    word.length > PREFIX_LENGTH
+      ? [word, `${word.slice(0, PREFIX_LENGTH)}…`]
+      : [word];
   if (word.length >= MIN_MISSPELLED_LENGTH) {
     for (let index = 0; index < word.length; index += 1) {
-      deletions.push(word.slice(0, index) + word.slice(index + 1));
+      keys.push(word.slice(0, index) + word.slice(index + 1));
     }
   }
-  return deletions;
+  return keys;
 }
 
 function isSpeakable(word) {
@@ -74,14 +79,14 @@ export function appendToMap(listsByKey, key, value) {
 
 export function createSimilarityIndex(words) {
   const wordsBySound = new Map();
-  const wordsByDeletion = new Map();
+  const wordsBySpelling = new Map();
   for (const word of words.filter(isSpeakable)) {
     appendToMap(wordsBySound, getSoundKey(word), word);
-    for (const deletion of listDeletions(word)) {
-      appendToMap(wordsByDeletion, deletion, word);
+    for (const key of listSpellingKeys(word)) {
+      appendToMap(wordsBySpelling, key, word);
     }
   }
-  return { wordsBySound, wordsByDeletion };
+  return { wordsBySound, wordsBySpelling };
 }
 
 /** Fuse finds a pattern anywhere in a text, so the longer word is the pattern. Its score is 0 for a perfect match. */
@@ -100,9 +105,9 @@ export function shortlistWords(index, heardWord, { isSoundOnly }) {
     return shortlist;
   }
   if (!isSoundOnly) {
-    for (const deletion of listDeletions(heardWord)) {
-      index.wordsByDeletion
-        .get(deletion)
+    for (const key of listSpellingKeys(heardWord)) {
+      index.wordsBySpelling
+        .get(key)
         ?.forEach(word => shortlist.set(word, false));
     }
   }

@@ -43,6 +43,9 @@ export const APPROXIMATORS = createPhraseSet([
   'an additional|extra',
   '[a] [grand] total of',
   'close to',
+  'all told|in|together',
+  'in all|total',
+  'altogether|overall',
   'at least',
   'all of',
   'something|somewhere like|around',
@@ -98,10 +101,11 @@ export const PROJECT_LEAD_INS = createPhraseSet([
   `${BILLING_VERB} ${OBJECT} [down|up|all] to|on|under|against|for|in`,
   'bill|charge|log|book to|under|against',
   `bill|charge ${OBJECT}`,
-  `[to_be|should_be] ${BILLED} to|under|against`,
+  `[it|that|this] [to_be|should_be|can_be|gets|is] ${BILLED} to|under|against`,
   `${STATEMENT} [all|also] for|on|under|in|to`,
   '[it|that|this|which|that_one|this_one|all_of_that|the_time|time] [all] goes|should_go|can_go|belongs to|on|under|against|in|with',
   'all for|on',
+  'thats|that_ones|this_ones|that_one_is|this_one_is|that_one_was|this_one_was|that_was|this_was|this_is [all]',
   'on behalf of',
   '[the] client|matter|project is|was',
 ]);
@@ -126,7 +130,8 @@ export const NAME_ARTICLES = createPhraseSet(['the|our|my|that']);
 /** A noun that announces a name or matter number. */
 export const NAME_LABELS = createPhraseSet([
   'matter|file|case|project|client [number|no|name]',
-  'client matter [number]',
+  'client matter number',
+  'matter|case of',
 ]);
 
 /** A noun after a name, as in "the Smith matter". */

@@ -30,26 +30,30 @@ export const DETERMINERS = createWordSet(`
 export const PREPOSITIONS = createWordSet(`
   of with from by at in into on onto to for about regarding re concerning
   between among against under over per via versus v vs including than within
-  without before after during since until till through toward towards
+  without before after during since until till through toward towards following
 `);
 
 export const TITLES = createWordSet(`
-  mr mrs ms miss mister dr doctor judge justice attorney professor officer
+  mr mrs ms miss mister dr doctor judge justice attorney professor
 `);
 
 /** A phrase does not end on one of these: the number after it belongs to it. */
-export const NUMBERED_NOUNS = createWordSet(`
-  section sections subsection rule paragraph paragraphs para article chapter
-  phase version count no tier volume part dkt ecf class
+export const NUMBERED_NOUNS = createWordSet('chapter phase no dkt ecf');
+
+/** A decimal after one of these is a reference, as in "section 2.5". */
+export const SECTION_NOUNS = createWordSet(`
+  section sections subsection sec rule rules paragraph paragraphs para article
+  clause exhibit schedule item version v figure table
 `);
 
-/** A number without a unit after one of these probably identifies something. */
+/** A whole number or a letter after one of these identifies something. */
 export const REFERENCE_NOUNS = new Set([
   ...NUMBERED_NOUNS,
+  ...SECTION_NOUNS,
   ...createWordSet(`
-    sec rules clause exhibit ex exh schedule appendix annex item claim title form
-    page pages line lines v number nos step tab table figure slide question
-    interrogatory request topic unit lot suite room invoice check regulation
+    count volume part class tier ex exh appendix annex claim claims title form page
+    pages line lines number nos step tab slide question interrogatory request
+    topic unit lot suite room invoice check regulation docket
   `),
 ]);
 
@@ -59,6 +63,7 @@ export const CORRECTION_MARKERS = createPhraseSet([
   'or rather|actually',
   'i mean|meant [to_say]',
   'im sorry',
+  '[well] more like',
   'excuse|pardon me',
   'my mistake|bad',
   'hold|hang on',

@@ -38,5 +38,12 @@ export const NAME_SPELLINGS = new Map([
   ['international', 'intl'],
 ]);
 
+/** At the end of a name, as in "Subchapter V", these letters are spoken as numbers. */
+export const FINAL_NUMERALS = new Map([
+  ['i', '1'],
+  ['v', '5'],
+  ['x', '10'],
+]);
+
 /** Spoken punctuation inside a matter number. */
 export const NUMBER_SEPARATORS = createWordSet('dash hyphen slash dot');

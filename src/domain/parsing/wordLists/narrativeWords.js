@@ -31,7 +31,7 @@ export const WORK_WORDS = new Set([
     sat saw schedule search send sent serve set several short speak spoke start
     status strategize study submit summarize supervise take talk tc teleconference
     telephone telephonic text took travel upload various verify video went work
-    write wrote zoom brief
+    write wrote zoom brief legal due
   `),
 ]);
 

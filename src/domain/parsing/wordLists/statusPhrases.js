@@ -12,9 +12,10 @@ export const NON_BILLABLE_PHRASES = createPhraseSet([
   `no charge ${OBJECT}`,
   'no bill',
   'free of charge',
-  `dont|do_not|lets_not|no_need_to|i_wont|we_wont bill|charge [${OBJECT}] [for_this|for_that|for_it|for_this_one]`,
+  `dont|do_not|lets_not|no_need_to|i_wont|we_wont|i_cant|we_cant|cant|shouldnt|we_shouldnt bill|charge [${OBJECT}] [for_this|for_that|for_it|for_this_one]`,
   `[im|were|i_am|we_are] not billing|charging [${OBJECT}] [for_this|for_that|for_it|for_this_one]`,
   'not to be billed|charged',
+  'it|this|that shouldnt|should_not|wont|cant be billed|charged',
   `write ${OBJECT} off`,
   'off the clock',
   'on the house',
@@ -29,6 +30,11 @@ export const AMBIGUOUS_NON_BILLABLE_PHRASES = createPhraseSet([
 
 export const BILLABLE_PHRASES = createPhraseSet([
   '[fully] billable|chargeable [time|work]',
+]);
+
+/** Followed by a name, these only assign the entry to it. */
+export const BILLING_COMMANDS = createPhraseSet([
+  '[do] bill|charge [for] it|this|that|this_one|that_one|the_client',
 ]);
 
 /** After one of these, a billable phrase is part of the sentence. */

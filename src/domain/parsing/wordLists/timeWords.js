@@ -37,7 +37,16 @@ export const RESCHEDULING_WORDS = createWordSet(`
   push pushed extend extended extending continued scheduled schedule scheduling
 `);
 
-export const RANGE_WORDS = createWordSet('to until till til through thru');
+export const RANGE_OPENERS = createPhraseSet([
+  'from|between',
+  '[i|we] started|starting|began at',
+]);
+
+export const RANGE_LINKS = createPhraseSet([
+  'to|until|till|til|through|thru',
+  '[and] finished|finishing|ended|ending|stopped|wrapped_up at',
+  '[and] went until|till',
+]);
 
 export const MORNING_PHRASES = createPhraseSet(['am|a_m', 'in the morning']);
 export const AFTERNOON_PHRASES = createPhraseSet([
