@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { countDaysBetween } from '../../../domain/dates/calendarDate';
+import { createGroupClassifier } from '../../../domain/projects/projectGroups';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { selectToday } from '../../../store/device/deviceSlice';
+
+/** Returns the `{ title, tone, label }` of a project's due date, or null without one. */
+export function useDueBadge({ status, dueDate }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const today = useSelector(selectToday);
+  if (!dueDate) {
+    return null;
+  }
+
+  const groupId = createGroupClassifier(today)({ status, dueDate });
+  const label = t('projects.due.label', { date: formatDate(dueDate, 'full') });
+  if (groupId === 'overdue') {
+    const count = countDaysBetween(dueDate, today);
+    const title = t('projects.due.late', { count });
+    return { title, tone: 'danger', label: `${label}, ${title}` };
+  }
+  if (groupId === 'dueSoon') {
+    const title =
+      dueDate === today ? t('common.today') : formatDate(dueDate, 'medium');
+    return { title, tone: 'warning', label };
+  }
+  const isCurrentYear = dueDate.slice(0, 4) === today.slice(0, 4);
+  const title = formatDate(dueDate, isCurrentYear ? 'short' : 'shortWithYear');
+  return { title, tone: 'neutral', label };
+}
