@@ -6,6 +6,8 @@ import attempt from 'lodash-es/attempt';
 import isPlainObject from 'lodash-es/isPlainObject';
 import pick from 'lodash-es/pick';
 import { isValidCalculation } from '../deadlines/calculation';
+import { COURT_STATES } from '../deadlines/holidays';
+import { createDraft } from '../entries/draft';
 import { SUPPORTED_LOCALES } from '../settings/locales';
 import {
   hasFields,
@@ -40,10 +42,34 @@ const SETTING_VALIDATORS = {
   weekStartsOn: isOneOf(null, 0, 1, 2, 3, 4, 5, 6),
   dailyGoalMin: isOptional(isDuration),
   remindersEnabled: isBoolean,
-  courtState: isOptional(isString),
+  courtState: isOneOf(null, ...COURT_STATES),
   closures: isListOf(isDate),
 };
 const SETTING_NAMES = Object.keys(SETTING_VALIDATORS);
+
+const DRAFT_VALIDATORS = {
+  id: isId,
+  source: isString,
+  sourceText: isString,
+  projectId: isOptional(isId),
+  date: isDate,
+  durationMin: isOptional(Number.isFinite),
+  narrative: isString,
+  explicitBillable: isOptional(isBoolean),
+  triggerBillable: isOptional(isBoolean),
+};
+
+function pickDraftFields(draft) {
+  return pick(draft, Object.keys(DRAFT_VALIDATORS));
+}
+
+/** The content counts as edited, so that Review asks before it is discarded. */
+function completeDraft(fields) {
+  return {
+    ...createDraft(fields.id, { date: fields.date }),
+    ...pickDraftFields(fields),
+  };
+}
 
 const hasValidDeviceData = hasFields({
   createdAt: isTimestamp,
@@ -51,15 +77,7 @@ const hasValidDeviceData = hasFields({
   calculations: isListOf(
     calculation => isValidCalculation(calculation) && isId(calculation.id),
   ),
-  drafts: isListOf(
-    hasFields({
-      id: isId,
-      date: isDate,
-      narrative: isString,
-      projectId: isOptional(isId),
-      durationMin: isOptional(Number.isFinite),
-    }),
-  ),
+  drafts: isListOf(hasFields(DRAFT_VALIDATORS)),
 });
 
 export function serializeBackup(
@@ -72,7 +90,10 @@ export function serializeBackup(
     createdAt: new Date(nowMs).toISOString(),
     ...toRecordLists(records),
     calculations: Object.values(calculations),
-    drafts: Object.values(drafts),
+    // A restored draft of an existing entry could overwrite later edits.
+    drafts: Object.values(drafts)
+      .filter(draft => draft.mode === 'create')
+      .map(pickDraftFields),
     settings: pick(settings, SETTING_NAMES),
   });
 }
@@ -99,7 +120,8 @@ export function parseBackup(text) {
   }
   return {
     backup: {
-      ...pick(content, ['createdAt', 'calculations', 'drafts']),
+      ...pick(content, ['createdAt', 'calculations']),
+      drafts: content.drafts.map(completeDraft),
       recordLists: pick(content, COLLECTION_NAMES),
       settings: pick(content.settings, SETTING_NAMES),
     },
