@@ -1,10 +1,6 @@
 import { getNameKey } from '../text/normalizeText';
 
-const WORD_PART = String.raw`[\p{L}\p{N}]+`;
-const TRIGGER_PATTERN = new RegExp(
-  `;(${WORD_PART}(?:[_-]${WORD_PART})*)`,
-  'gu',
-);
+const TRIGGER_PATTERN = /;([\p{L}\p{N}]+(?:[_-][\p{L}\p{N}]+)*)/gu;
 const OPENING_PATTERN = /[\s([{"'“”‘’]/;
 
 /** Returns whether a `;`, `@` or `#` at index is at the start of text or after a space, bracket or quote. */

@@ -12,7 +12,7 @@ import {
   scoreDuration,
 } from './durations';
 import { createLayout } from './layout';
-import { STRENGTH, findNameCandidates } from './nameCandidates';
+import { STRENGTH, findNameCandidates, isMisheardWord } from './nameCandidates';
 import { createNameMention, selectNames } from './names';
 import { findStatuses, isStatedStatus } from './statuses';
 
@@ -108,7 +108,7 @@ export function findFields(tokens, { nameIndex, today }) {
   const freeDates = possibleDates.filter(date => !isDurationOrName[date.start]);
   const likelyNames = possibleNames.filter(
     name =>
-      name.strength >= STRENGTH.distinctive ||
+      (name.strength >= STRENGTH.distinctive && !isMisheardWord(name)) ||
       name.isWhole ||
       name.hasPreposition,
   );

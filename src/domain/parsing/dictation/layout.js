@@ -22,10 +22,15 @@ const MAX_CONNECTOR_COUNT = 12;
 
 export function isConnector(tokens, index) {
   const { key, isJoined } = tokens[index];
+  const startsIdiom =
+    key === 'with' &&
+    ['regard', 'regards', 'respect', 'reference'].includes(
+      tokens[index + 1]?.key,
+    );
   const isPronoun =
     key === 'one' && ['this', 'that'].includes(tokens[index - 1]?.key);
   return (
-    (CONNECTOR_WORDS.has(key) || isPronoun) &&
+    (CONNECTOR_WORDS.has(key) || isPronoun || startsIdiom) &&
     !isJoined &&
     !tokens[index + 1]?.isJoined
   );

@@ -38,6 +38,11 @@ export function isWeakName(candidate) {
   return candidate.strength < STRENGTH.distinctive && !candidate.isWhole;
 }
 
+/** Returns whether candidate is one word that only resembles part of a name. */
+export function isMisheardWord({ start, end, similarity, isWhole }) {
+  return end - start === 1 && similarity < 1 && !isWhole;
+}
+
 /** "Harbor" alone is not all of "Harbor Co", since it is as much a part of "Harbor Point". */
 function isWholeMatch({ label, wordCount, significantCount }) {
   return (

@@ -24,7 +24,7 @@ import {
 import { GENERIC_NAME_WORDS } from '../wordLists/nameWords';
 import { DOCUMENT_VERBS, WORK_WORDS } from '../wordLists/narrativeWords';
 import { EDGE, isField, skipLeadIn } from './layout';
-import { STRENGTH, isWeakName } from './nameCandidates';
+import { STRENGTH, isMisheardWord, isWeakName } from './nameCandidates';
 import { isNarrativeOpener, isOrdinaryWord, isVerbForm } from './wordClasses';
 
 const MIN_EMBEDDED_SIMILARITY = 0.85;
@@ -224,6 +224,9 @@ function isNamingPosition(tokens, mention, position) {
       (startsPhrase && endsPhrase) ||
       (hasPreposition && (endsPhrase || continuesClause))
     );
+  }
+  if (isMisheardWord(mention) && !isAnnounced && !hasPreposition) {
+    return startsPhrase && endsPhrase;
   }
   if (isAnnounced) {
     return precedesNarrative || mention.isMatterNumber;

@@ -25,7 +25,8 @@ const MIN_JOINED_SIMILARITY = 0.75;
 // Below this, words that sound different are different names: "O'Connor" and "O'Connell".
 const MIN_MISSPELLED_SIMILARITY = 0.7;
 // More labels than this share only common words, which confirm nothing.
-const MAX_EXPECTED_WORD_COUNT = 8;
+const MAX_NEIGHBOR_LABEL_COUNT = 8;
+const MIN_NEIGHBOR_WORD_LENGTH = 5;
 
 /** "Call away" is "Calloway", but "conversion I" is not a misheard "conversion". */
 function isSimilarWhenJoined(partKeys, word, similarity) {
@@ -117,23 +118,38 @@ function isBetterMatch(match, other) {
 }
 
 /**
- * Returns the next word of each matched label that key resembles. With
- * its first words heard, "condo conversation" needs no shortlist.
+ * Returns the words that the token at index resembles among those that stand next to a
+ * neighboring token's word in a label. A neighbor that was heard right makes a shortlist
+ * unnecessary, as in "condo conversation" and "Everhart workout".
  */
-function listExpectedWords(matchesByLabel, key) {
-  if (
-    !matchesByLabel ||
-    matchesByLabel.size > MAX_EXPECTED_WORD_COUNT ||
-    key.length < 5
-  ) {
+function lookUpByNeighbors(nameIndex, wordKeys, index) {
+  const key = wordKeys[index];
+  if (key.length < MIN_NEIGHBOR_WORD_LENGTH) {
     return [];
   }
-  return Array.from(matchesByLabel.values())
-    .filter(match => match.significantCount > 0 && match.similarity === 1)
-    .map(({ label, wordEnd }) => label.words[wordEnd])
-    .filter(word => word !== key && word?.[0] === key[0])
-    .map(word => ({ word, similarity: scoreSimilarity(key, word, false) }))
-    .filter(({ similarity }) => similarity >= MIN_SIMILARITY);
+  const listPostings = neighborKey => {
+    const postings = nameIndex.postingsByWord.get(neighborKey) ?? [];
+    return postings.length > MAX_NEIGHBOR_LABEL_COUNT ||
+      LINK_WORDS.has(neighborKey)
+      ? []
+      : postings;
+  };
+  const score = word => ({
+    word,
+    similarity:
+      word !== key && word?.[0] === key[0]
+        ? scoreSimilarity(key, word, false)
+        : 0,
+  });
+  return [
+    ...listPostings(wordKeys[index - 1])
+      .map(({ label, wordEnd }) => score(label.words[wordEnd]))
+      .filter(({ similarity }) => similarity >= MIN_SIMILARITY),
+    // The first word is usually the one that tells two names apart.
+    ...listPostings(wordKeys[index + 1])
+      .map(({ label, wordStart }) => score(label.words[wordStart - 1]))
+      .filter(({ similarity }) => similarity >= MIN_MISSPELLED_SIMILARITY),
+  ];
 }
 
 /** For each token index, returns the best match of each label that ends there. */
@@ -145,7 +161,7 @@ function matchWords(tokens, nameIndex) {
       const foundWords = [
         ...lookUpWord(nameIndex, key, wordKeys.slice(start, end)),
         ...(end === start + 1
-          ? listExpectedWords(matchesByEnd[start], key)
+          ? lookUpByNeighbors(nameIndex, wordKeys, start)
           : []),
       ];
       for (const found of foundWords) {

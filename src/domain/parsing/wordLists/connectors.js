@@ -21,7 +21,8 @@ export const CONNECTOR_WORDS = createWordSet(`
   is was were be been being am are have had has did do should would will can could
   need needs want wanna gonna going go goes went gets get got give let lets make
   the a an and then also plus so but as of on onto to for in into at under against
-  toward towards re regarding up down out ahead
+  toward towards re regarding concerning regard regards respect reference related
+  relating pertaining up down out ahead
   spent spend spending took take takes taking lasted lasting ran came comes come
   worked work working did done put putting log logged logging bill billed charge
   charged record recorded book booked enter entered add added post mark marked
@@ -58,7 +59,9 @@ export const APPROXIMATORS = createPhraseSet([
 export const DURATION_LEAD_INS = createPhraseSet([
   `[${SUBJECT}] [just|also|only|probably] spent|spend [the_last|the_past|the_next]`,
   `${SUBJECT} [just|also] worked|put_in|billed|logged|clocked|did [for]`,
-  'spending|taking|lasting|totaling|totalling',
+  'spending|taking|lasting|totaling|totalling|totaled',
+  'came|comes [out] to',
+  '[it|that|which] adds|added up to',
   '[it|that|this|which|it_all|that_all|all_that|all_of_that|all_of_it|the_whole_thing|whole_thing|that_one] [only|probably] took|lasted [me|us]',
   'it|that|this|which ran|came_to|comes_to|came_out_to|takes',
   `${STATEMENT}|thatll_be|that_will_be|that_would_be|that_should_be`,

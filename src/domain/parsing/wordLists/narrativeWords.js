@@ -63,7 +63,7 @@ export const ORDINARY_WORDS = new Set([
     company compensation complaint compliance condition confidentiality
     confirmation conflict consent construction consulting contest contract
     contractor control conversion copy copyright corporate cost counsel county court
-    cover coverage credit creditor criminal cure custody customer damages data date
+    cover coverage credit creditor criminal cure custody customer daily damages data date
     day deadline debt debtor decision declaration deed default defendant defense
     demand department deposit deposition design development diligence director
     discharge disclosure discovery dismissal dispute dissolution distribution
