@@ -93,3 +93,8 @@ body,
 #root textarea:not([rows='3']) {
   field-sizing: content;
 }
+
+/* A modal takes focus when it opens, and a phone draws no ring for that. */
+[aria-modal] :focus-visible {
+  outline: none;
+}

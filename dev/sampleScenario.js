@@ -6,15 +6,15 @@ const HISTORY_DAY_COUNT = 75;
 
 const CLIENTS = [
   {
-    id: 'client-harbor-4',
+    id: 'client-harbor-1',
     name: 'Harbor Co',
     code: 'HARB',
     notes: 'Invoices go to accounts payable on the 5th.',
   },
-  { id: 'client-okafor-6', name: 'Okafor Medical', code: 'OKA' },
-  { id: 'client-reyes-6', name: 'Reyes Family', code: 'REY' },
-  { id: 'client-brightline-3', name: 'Brightline Labs', code: 'BRL' },
-  { id: 'client-firm-1', name: 'Firm' },
+  { id: 'client-okafor-8', name: 'Okafor Medical', code: 'OKA' },
+  { id: 'client-reyes-1', name: 'Reyes Family', code: 'REY' },
+  { id: 'client-brightline-8', name: 'Brightline Labs', code: 'BRL' },
+  { id: 'client-firm-6', name: 'Firm' },
 ];
 const [HARBOR, OKAFOR, REYES, BRIGHTLINE, FIRM] = CLIENTS.map(
   client => client.id,

@@ -52,7 +52,11 @@ export async function startApp(rootTag, { scenario, device, fontScale }) {
   }
 
   // The browser tests and the console reach the running app through this.
-  window.preview = { store, services };
+  window.preview = {
+    store,
+    services,
+    flushStorage: () => store.dispatch(flushStorage()),
+  };
   AppRegistry.registerComponent('Hoursay', () => App);
   AppRegistry.runApplication('Hoursay', {
     rootTag,

@@ -6,7 +6,7 @@ export async function holdMic(page, dictation) {
   await setControls(page, { dictation });
   await page.getByRole('button', { name: 'Dictate an entry' }).hover();
   await page.mouse.down();
-  await page.getByText(dictation).waitFor();
+  await page.getByText(dictation, { exact: true }).waitFor();
 }
 
 export async function dictate(page, dictation) {

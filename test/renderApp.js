@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import { App } from '../App';
 import { createAppStore } from '../src/store/createAppStore';
 import {
@@ -89,5 +89,14 @@ export async function pickDate(dateTime) {
     new Date(dateTime),
   );
   fireEvent.press(screen.getAllByRole('button', { name: 'Done' }).at(-1));
+  await advanceTime();
+}
+
+/** Reports 'active' or 'background' to the app that was launched last. */
+export async function setAppState(appState) {
+  const [, listener] = AppState.addEventListener.mock.calls.findLast(
+    ([event]) => event === 'change',
+  );
+  act(() => listener(appState));
   await advanceTime();
 }

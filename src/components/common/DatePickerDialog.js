@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -25,6 +25,26 @@ const MODES = {
   },
 };
 
+/** The library reopens its dialog and resets the user's choice when a handler changes, so these stay the same. */
+function AndroidPicker({ mode, value, ...handlers }) {
+  const { DateTimePicker } = useServices();
+  const weekStartsOn = useSelector(selectWeekStartsOn);
+  const handlersRef = useRef(handlers);
+  handlersRef.current = handlers;
+  const [stableHandlers] = useState({
+    onValueChange: (event, date) => handlersRef.current.onConfirm(date),
+    onDismiss: () => handlersRef.current.onClose(),
+  });
+  return (
+    <DateTimePicker
+      mode={mode}
+      value={value}
+      firstDayOfWeek={weekStartsOn}
+      {...stableHandlers}
+    />
+  );
+}
+
 /** The system picker, shown while mounted. value is `YYYY-MM-DD`, or `HH:mm` when mode is 'time'. */
 export function DatePickerDialog({
   title,
@@ -37,7 +57,7 @@ export function DatePickerDialog({
   const { DateTimePicker } = useServices();
   const { colors, colorScheme } = useTheme();
   const locale = useSelector(selectLocale);
-  const weekStartsOn = useSelector(selectWeekStartsOn);
+
   const { display, toPickerDate, toValue } = MODES[mode];
   const [pickerDate, setPickerDate] = useState(() => toPickerDate(value));
 
@@ -49,12 +69,11 @@ export function DatePickerDialog({
   // On Android the component opens its own dialog; on iOS it is a view.
   if (Platform.OS === 'android') {
     return (
-      <DateTimePicker
+      <AndroidPicker
         mode={mode}
         value={pickerDate}
-        firstDayOfWeek={weekStartsOn}
-        onValueChange={(event, date) => confirmDate(date)}
-        onDismiss={onClose}
+        onConfirm={confirmDate}
+        onClose={onClose}
       />
     );
   }

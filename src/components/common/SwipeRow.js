@@ -101,10 +101,10 @@ const createStyles = ({ colors }) =>
     row: { backgroundColor: colors.surface },
     actions: { flexDirection: 'row' },
     action: {
-      width: 84,
+      // Four actions must fit a 320-point screen, because both sides share one layer.
+      width: 71,
       alignItems: 'center',
       justifyContent: 'center',
       gap: 4,
-      paddingHorizontal: 2,
     },
   });

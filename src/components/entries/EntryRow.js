@@ -2,7 +2,7 @@ import CircleDollarSign from 'lucide-react-native/icons/circle-dollar-sign';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
-import Repeat from 'lucide-react-native/icons/repeat';
+
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import { useProjectWithClient } from '../../hooks/useProjectWithClient';
 import { AppText } from '../common/AppText';
 import { SwipeRow } from '../common/SwipeRow';
 import { ClientAvatar } from '../projects/ClientAvatar';
+import { HighlightedText } from './HighlightedText';
 
 function useSwipeActions(entry) {
   const { t } = useTranslation();
@@ -42,7 +43,7 @@ function useSwipeActions(entry) {
             'primary',
             actions.toggleBillable,
           ),
-      createAction('repeat', Repeat, 'project', actions.repeatEntry),
+
       createAction('continue', Play, 'success', actions.startTimerFrom),
     ],
     rightActions: [
@@ -54,12 +55,14 @@ function useSwipeActions(entry) {
 
 /**
  * A saved entry: tap to edit, swipe for its actions. heading is 'project',
- * 'date' (within one project) or 'projectAndDate'. narrativeLines 0 shows all.
+ * 'date' (within one project) or 'projectAndDate'. narrativeLines 0 shows all,
+ * and narrativeSpans marks search matches.
  */
 export const EntryRow = memo(function EntryRow({
   entry,
   heading = 'project',
   narrativeLines = 1,
+  narrativeSpans = [],
 }) {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
@@ -110,13 +113,13 @@ export const EntryRow = memo(function EntryRow({
                 {dateLine}
               </AppText>
             )}
-            <AppText
+            <HighlightedText
+              text={narrative}
+              spans={narrativeSpans}
               variant="caption"
               color="textSecondary"
               numberOfLines={isStacked ? narrativeLines * 2 : narrativeLines}
-            >
-              {narrative}
-            </AppText>
+            />
           </View>
           <AppText
             variant="tiny"

@@ -16,8 +16,8 @@ function splitIntoSegments(text, spans) {
   return [...segments, { text: text.slice(index) }];
 }
 
-/** Marks the spans of text that the parser recognized, `[{ type, start, end }]` in order. */
-export function HighlightedText({ text, spans, children, ...textProps }) {
+/** Marks the spans of text that the parser recognized or a search matched, `[{ type, start, end }]` in order. */
+export function HighlightedText({ text, spans, ...textProps }) {
   const styles = useStyles(createStyles);
   return (
     <AppText {...textProps}>
@@ -30,7 +30,6 @@ export function HighlightedText({ text, spans, children, ...textProps }) {
           segment.text
         ),
       )}
-      {children}
     </AppText>
   );
 }
@@ -48,4 +47,5 @@ const createStyles = ({ tones }) =>
     date: createHighlight(tones.warning),
     billable: createHighlight(tones.success),
     trigger: createHighlight(tones.success),
+    match: createHighlight(tones.warning),
   });

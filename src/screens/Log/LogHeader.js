@@ -10,6 +10,7 @@ import { Button } from '../../components/common/Button';
 import { DatePickerDialog } from '../../components/common/DatePickerDialog';
 import { IconButton } from '../../components/common/IconButton';
 import { Touchable } from '../../components/common/Touchable';
+import { SyncBadge } from '../../components/sync/SyncBadge';
 import { useFormatter } from '../../hooks/useFormatter';
 import { selectToday } from '../../store/device/deviceSlice';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme/metrics';
@@ -38,7 +39,9 @@ export function LogHeader({ date, onSelectDate }) {
             {isToday ? t('common.today') : formatDate(date, 'short')}
           </AppText>
         </Touchable>
-        {isToday ? null : (
+        {isToday ? (
+          <SyncBadge />
+        ) : (
           <Button
             title={t('common.today')}
             label={t('log.returnToToday')}
@@ -72,7 +75,7 @@ const styles = StyleSheet.create({
   header: {
     paddingHorizontal: SPACING.screen,
     paddingTop: 8,
-    paddingBottom: 4,
+    paddingBottom: 6,
   },
   row: {
     flexDirection: 'row',

@@ -5,6 +5,7 @@ import { CardRow } from '../../components/common/CardRow';
 import { Screen } from '../../components/common/Screen';
 import { VirtualList } from '../../components/common/VirtualList';
 import { EntryRow } from '../../components/entries/EntryRow';
+import { SyncNotice } from '../../components/sync/SyncNotice';
 import { selectToday } from '../../store/device/deviceSlice';
 import { selectEntriesOnDate } from '../../store/entries/entrySelectors';
 import { SPACING } from '../../theme/metrics';
@@ -43,6 +44,7 @@ export function LogScreen() {
         ListHeaderComponent={
           <View style={styles.header}>
             <WeekStrip date={date} onSelectDate={selectDate} />
+            <SyncNotice />
             <MicrophoneNotice />
             {entries.length > 0 && <DaySummary date={date} />}
             <TimerList />
