@@ -1,7 +1,7 @@
 import { pickDate, pressButton } from './actions.mjs';
 
 export function chooseOption(page, name) {
-  return page.getByRole('radio', { name }).first().click();
+  return page.getByRole('radio', { name }).last().click();
 }
 
 export async function setTriggerDate(page, date) {

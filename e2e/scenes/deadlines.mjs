@@ -20,7 +20,7 @@ function createScene(name, run, options) {
 }
 
 async function openSavedCalculations(page) {
-  await choosePreset(page, 'Notice of appeal');
+  await choosePreset(page, 'Fee motion');
   await saveToProject(page, 'Okafor');
   await choosePreset(page, 'Discovery responses');
   await chooseService(page, 'Mail');
@@ -36,9 +36,7 @@ export const scenes = [
   createScene('steps', async page => {
     await choosePreset(page, 'Discovery responses');
     await chooseService(page, 'Mail');
-    await page
-      .getByRole('button', { name: 'Share as text' })
-      .scrollIntoViewIfNeeded();
+    await page.getByRole('button', { name: 'Share as text' }).hover();
   }),
   createScene('notices', async page => {
     await chooseCourtState(page, 'California');

@@ -9,6 +9,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { CalculatorNotices } from './CalculatorNotices';
 import { InputEditors } from './InputEditors';
 import { InputRows } from './InputRows';
+import { PresetSection } from './PresetSection';
 import { NoResultCard, ResultCard } from './ResultCard';
 import { SaveDeadlineSheet } from './SaveDeadlineSheet';
 import { ShareButton } from './ShareButton';
@@ -59,7 +60,15 @@ export function DeadlinesScreen({ navigation }) {
     >
       {hasTwoPanes ? (
         <TwoPanes
-          primary={<ScrollContent>{inputs}</ScrollContent>}
+          primary={
+            <ScrollContent>
+              {inputs}
+              <PresetSection
+                selectedPreset={calculator.fields.preset}
+                onSelect={calculator.applyPreset}
+              />
+            </ScrollContent>
+          }
           secondary={
             <ScrollContent>
               {result}

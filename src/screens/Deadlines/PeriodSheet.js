@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
-import { OptionRow } from '../../components/common/OptionRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Sheet } from '../../components/common/Sheet';
@@ -14,7 +13,7 @@ import { DIRECTIONS, UNITS } from '../../domain/deadlines/period';
 import { PRESETS } from '../../domain/deadlines/presets';
 import { useFormatter } from '../../hooks/useFormatter';
 import { translateError } from '../../locales/translateError';
-import { describePreset } from './calculationText';
+import { PresetOption } from './PresetOption';
 import { formatMoment } from './stepText';
 
 // Longer than any valid amount, so that 1000 gets an error instead of becoming 100.
@@ -87,11 +86,9 @@ function PresetPage({ selectedPreset, onSelect, onBack }) {
   const { t } = useTranslation();
 
   function renderPreset({ item: preset }) {
-    const { title, detail } = describePreset(preset);
     return (
-      <OptionRow
-        title={title}
-        subtitle={detail}
+      <PresetOption
+        preset={preset}
         isSelected={preset === selectedPreset}
         onPress={() => onSelect(preset)}
       />
