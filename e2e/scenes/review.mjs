@@ -54,13 +54,13 @@ export const scenes = [
   { name: 'edit-timer', run: page => pressButton(page, /Draft reply brief/) },
   {
     name: 'project-picker',
-    run: page => editEntry(page, /Harbor Co · 26-114/),
+    run: page => editEntry(page, /^Project,/),
   },
   { name: 'templates', run: page => editEntry(page, 'Templates') },
   {
     name: 'new-project',
     async run(page) {
-      await editEntry(page, /Harbor Co · 26-114/);
+      await editEntry(page, /^Project,/);
       await pressButton(page, 'New project');
       await pressButton(page, 'Create project');
     },

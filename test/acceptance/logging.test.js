@@ -15,7 +15,9 @@ test('check 1: a voice entry matches a project', async () => {
 
   expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.5');
   expect(
-    screen.getByRole('button', { name: /Lease Dispute\s*Harbor Co/ }),
+    screen.getByRole('button', {
+      name: 'Project, Lease Dispute, for Harbor Co',
+    }),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Narrative')).toHaveDisplayValue(
     'reviewed the draft lease',

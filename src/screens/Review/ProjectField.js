@@ -81,6 +81,10 @@ export function ProjectField({ draft, onOpenPicker, ...chipProps }) {
 
   const rowProps = project
     ? {
+        label: t('review.projectLabel', {
+          projectName: project.name,
+          clientName: client?.name,
+        }),
         leading: <ClientAvatar client={client} />,
         title: project.name,
         subtitle: formatProjectDetails(project, client),

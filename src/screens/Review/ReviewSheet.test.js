@@ -164,7 +164,8 @@ describe('the narrative', () => {
   test('opens with a chosen template', async () => {
     await reviewText('@Lease Dispute #1h mediation');
     await press('Templates');
-    await press(/;prep/);
+    await typeText('Search templates', 'prep');
+    await press(';prep');
     expect(screen.getByLabelText('Narrative')).toHaveDisplayValue(
       'Prepare for mediation',
     );
