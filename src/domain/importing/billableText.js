@@ -18,12 +18,16 @@ export function readFlag(text) {
 
 /**
  * Reads the status from a billable cell, or else from Clio's non_billable
- * cell, where a yes is inverted and an empty cell means billable.
+ * cell, where a yes is inverted and an empty cell means billable. Clio's
+ * activity list gives a non-billable amount of money instead.
  * @returns true or false, null when the row does not say, or undefined when
  *   the text is not a status.
  */
-export function readBillable({ billable, nonBillable }) {
+export function readBillable({ billable, nonBillable, nonBillableAmount }) {
   const text = billable || nonBillable;
+  if (!text && nonBillableAmount !== undefined) {
+    return !/[1-9]/.test(nonBillableAmount);
+  }
   if (!text) {
     return nonBillable === undefined ? null : true;
   }

@@ -8,7 +8,7 @@ import mapValues from 'lodash-es/mapValues';
 const NAME_LISTS = {
   date: `date, entry date, work date, date worked, date of work, service date,
     date of service, activity date, spent date, transaction date, start date,
-    date time, start, started, day, when`,
+    date time, start, start time, started, day, when`,
   client: `client, client name, customer, customer name, company, account`,
   clientCode: `client code, client number, client no, client id, code`,
   project: `project, project name, matter name, case name, file name, job name,
@@ -30,6 +30,7 @@ const NAME_LISTS = {
   billable: `billable, is billable, billable yn, billable status, chargeable,
     bill, billing status`,
   nonBillable: `non billable, not billable, no charge, non chargeable`,
+  nonBillableAmount: `non billable amount`,
   narrative: `narrative, description, notes, note, work description,
     description of work, description of services, task description,
     work performed, work done, details, detail, desc, comments, comment, memo,

@@ -1,6 +1,6 @@
 import { applyDeadlineChanges } from '../projects/projectDeadlines';
 
-function listValidRecords(rows, type) {
+export function listValidRecords(rows, type) {
   return rows
     .filter(row => row.status === 'valid' && row.record.type === type)
     .map(row => row.record);

@@ -41,12 +41,17 @@ function isEntryLine(line, { columns, delimiter }) {
   );
 }
 
-/** In a table, a line that starts with "Client" may be an entry of a client with that name. */
+/** In a table, a line that starts with "Word" may be an entry of a project with that name. */
 function findLayout(line, tableLayout) {
   const typedLayout = findTypedLayout(line);
-  const isTyped =
-    typedLayout && !(tableLayout && isEntryLine(line, tableLayout));
-  return isTyped ? typedLayout : tableLayout;
+  if (!typedLayout || !tableLayout) {
+    return typedLayout ?? tableLayout;
+  }
+  const hasTypeColumn = 'activityType' in tableLayout.columns;
+  const isTypedEntry = !hasTypeColumn && isEntryLine(line, typedLayout);
+  return isTypedEntry || !isEntryLine(line, tableLayout)
+    ? typedLayout
+    : tableLayout;
 }
 
 /**
@@ -89,6 +94,22 @@ function readHeader(lines, index) {
     });
     return { layout, lineCount: headerLines.length };
   }).find(header => header.layout);
+}
+
+/** `word,dt,Date, time` and `project,Company,Merger` use column names, but are records. */
+function isTypedRecord({ layout }, headerLayout) {
+  if (!layout || layout.header) {
+    return false;
+  }
+  if (layout.type === 'word') {
+    return headerLayout.type !== 'word';
+  }
+  return (
+    layout.type === 'project' &&
+    headerLayout.type === 'project' &&
+    headerLayout.cellCount <= layout.cellCount &&
+    headerLayout.ignoredColumns.length > 0
+  );
 }
 
 function hasDateCell({ cells, layout }) {
@@ -139,7 +160,7 @@ export function splitRows(text) {
     const row = readRow(lines, index, tableLayout);
     if (!hasDateCell(row)) {
       const header = readHeader(lines, index);
-      if (header) {
+      if (header && !isTypedRecord(row, header.layout)) {
         rows = dropRightWhile(rows, isTitleRow);
         tableLayout = header.layout;
         return header.lineCount;

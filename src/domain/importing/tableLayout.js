@@ -14,6 +14,7 @@ import { dropBlankTail, isBlank } from './splitCells';
 const KNOWN_KEYS = new Set(Object.values(COLUMN_KEYS).flat());
 const REMARK_PATTERN = /[([].*/s;
 const SHORT_UNIT_PATTERN = /[([]\s*(?:in\s+)?(min|sec)[a-z.]*\s*[)\]]/i;
+const CURRENCY_PATTERN = /\(?[$€£₹]\)?/;
 const MIN_PARTIAL_COLUMN_COUNT = 3;
 
 // These may be the time of day, a running total, or only a part of the hours.
@@ -51,10 +52,10 @@ function hasAnyColumn(columns, fields) {
 }
 
 /** Gives each field that is still missing an unknown column with its keyword. */
-function addKeywordColumns(namedColumns, cells, keys) {
+function addKeywordColumns(namedColumns, names, keys) {
   const columns = { ...namedColumns };
-  const unusedNames = cells.map((cell, index) =>
-    KNOWN_KEYS.has(keys[index]) ? '' : words(cell).join(' ').toLowerCase(),
+  const unusedNames = names.map((name, index) =>
+    KNOWN_KEYS.has(keys[index]) ? '' : words(name).join(' ').toLowerCase(),
   );
   for (const [field, pattern] of Object.entries(COLUMN_KEYWORDS)) {
     const fields = DURATION_FIELDS.includes(field) ? DURATION_FIELDS : [field];
@@ -132,11 +133,13 @@ function listIgnoredColumns(cells, columns) {
 
 /** Returns the layout of the table that cells are the header of, or null. */
 export function findTableLayout(cells, delimiter, header) {
-  const keys = cells.map(getHeaderKey);
+  // "Billable ($)" holds money, not a status.
+  const names = cells.map(cell => cell.replace(CURRENCY_PATTERN, ' amount'));
+  const keys = names.map(getHeaderKey);
   if (keys.filter(key => KNOWN_KEYS.has(key)).length < 2) {
     return null;
   }
-  const foundColumns = addKeywordColumns(assignColumns(keys), cells, keys);
+  const foundColumns = addKeywordColumns(assignColumns(keys), names, keys);
   const columns = refineDurationColumns(foundColumns, keys);
   const type = findTableType(columns, cells);
   if (!type || cells.some(cell => isDateText(cell.trim()))) {

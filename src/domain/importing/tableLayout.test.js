@@ -100,6 +100,33 @@ test('reads an entry whose first cell is the name of a row type', () => {
   ).toMatchObject([{ type: 'entry', projectName: 'Word' }]);
 });
 
+test.each(['word,dt,Date, time, hours', 'project,Company,Merger,'])(
+  'does not take %j for a header',
+  line => {
+    expect(listOutcomes([line])).toEqual(['valid']);
+  },
+);
+
+test('reads a typed entry below a table with similar columns', () => {
+  const lines = [
+    'Client,Project,Date,Hours',
+    'entry,Lease Dispute,2027-01-05,1.5,y,Call',
+  ];
+  expect(listRecords(lines)).toMatchObject([CALL_RECORD]);
+});
+
+test('takes the status from a non-billable amount of money', () => {
+  const lines = [
+    'Date,Hours,Matter,Billable ($),Non-billable ($)',
+    '1/5/2027,1,Lease Dispute,300.00,0.00',
+    '1/5/2027,1,Lease Dispute,0.00,300.00',
+  ];
+  expect(listRecords(lines).map(record => record.billable)).toEqual([
+    true,
+    false,
+  ]);
+});
+
 test("inverts Clio's non_billable", () => {
   const lines = [CLIO_HEADER, 'Lease Dispute,1/5/2027,,Call,300,1,,Jo,yes'];
   expect(listRecords(lines)).toMatchObject([{ billable: false }]);

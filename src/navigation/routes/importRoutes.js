@@ -1,1 +1,3 @@
-export const IMPORT_ROUTES = {};
+import { ImportScreen } from '../../screens/Import/ImportScreen';
+
+export const IMPORT_ROUTES = { Import: ImportScreen };

@@ -1,0 +1,118 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
+import { getErrorText } from '../../domain/importing/editImportText';
+import { summarizeImport } from '../../domain/importing/summarizeImport';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { commitImport, undoImport } from '../../store/importing/importThunks';
+
+// Long enough to draw the busy button before the work blocks the thread.
+const TASK_DELAY_MS = 50;
+
+/** Returns the running task's name, or null, and startTask(name, run). */
+function useDeferredTask() {
+  const [task, setTask] = useState(null);
+  useEffect(() => {
+    if (!task) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => {
+      task.run();
+      setTask(null);
+    }, TASK_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [task]);
+  return [task?.name ?? null, (name, run) => setTask({ name, run })];
+}
+
+/**
+ * Holds the text and the imports made on this visit, which undo newest first.
+ * input.revision changes when the whole text is replaced rather than edited.
+ */
+export function useImportSession() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { haptics } = useServices();
+  const showToast = useToast();
+  const confirmDiscard = useConfirmDiscard();
+  const [taskName, startTask] = useDeferredTask();
+  const [imports, setImports] = useState([]);
+  const [input, setInput] = useState({
+    text: '',
+    preferredDateOrder: null,
+    revision: 0,
+  });
+  const lastImport = imports.at(-1);
+  const hasNewText = input.text !== '' && input.text !== lastImport?.errorText;
+
+  function changeInput(changes) {
+    setInput(current => ({ ...current, ...changes }));
+  }
+
+  function replaceText(text, preferredDateOrder = null) {
+    setInput(({ revision }) => ({
+      text,
+      preferredDateOrder,
+      revision: revision + 1,
+    }));
+  }
+
+  function restoreInput({ text, preferredDateOrder }) {
+    replaceText(text, preferredDateOrder);
+  }
+
+  function clearText() {
+    replaceText('');
+    showToast({
+      message: t('importing.cleared'),
+      onAction: () => restoreInput(input),
+    });
+  }
+
+  function saveValidRows() {
+    const { preview, savedRecords } = dispatch(
+      commitImport(input.text, input.preferredDateOrder),
+    );
+    const errorText = getErrorText(preview.rows);
+    const summary = summarizeImport(preview);
+    setImports([...imports, { input, savedRecords, errorText, summary }]);
+    // The imported rows may have been the only evidence of the date order.
+    replaceText(errorText, preview.dateOrder?.order);
+    haptics.play('save');
+  }
+
+  function removeLastImport() {
+    dispatch(undoImport(lastImport.savedRecords));
+    setImports(imports.slice(0, -1));
+    restoreInput(lastImport.input);
+    showToast({ message: t('importing.undone') });
+  }
+
+  function importRows() {
+    Keyboard.dismiss();
+    startTask('import', saveValidRows);
+  }
+
+  /** Undo puts the imported text back, so it asks before replacing newer text. */
+  async function undoLastImport() {
+    if (!hasNewText || (await confirmDiscard())) {
+      startTask('undo', removeLastImport);
+    }
+  }
+
+  return {
+    input,
+    taskName,
+    hasNewText,
+    summary: lastImport?.summary,
+    editText: text => (text ? changeInput({ text }) : replaceText('')),
+    setDateOrder: preferredDateOrder => changeInput({ preferredDateOrder }),
+    replaceText,
+    clearText,
+    importRows,
+    undoLastImport,
+  };
+}
