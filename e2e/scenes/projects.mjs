@@ -1,0 +1,142 @@
+import { openTab, pickDate, pressButton } from '../actions.mjs';
+
+const openList = page => openTab(page, 'Projects');
+
+async function searchList(page, query) {
+  await openList(page);
+  await page.getByRole('searchbox').fill(query);
+}
+
+async function openProject(page, name) {
+  await searchList(page, name);
+  await pressButton(page, new RegExp(`^${name}.*this month`));
+}
+
+async function chooseMenuAction(page, projectName, actionName) {
+  await openProject(page, projectName);
+  await pressButton(page, 'More actions');
+  await pressButton(page, actionName);
+  await page.getByRole('alertdialog').waitFor();
+}
+
+async function openNewProject(page) {
+  await openList(page);
+  await pressButton(page, 'Add project');
+}
+
+async function openClientList(page) {
+  await openList(page);
+  await page.getByRole('radio', { name: 'Clients' }).click();
+}
+
+async function openClient(page, name) {
+  await openClientList(page);
+  await pressButton(page, new RegExp(`^${name}.*this month`));
+}
+
+function getField(page, name) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export const scenes = [
+  { name: 'list', run: openList },
+  { name: 'list-empty', scenario: 'blank', run: openList },
+  { name: 'list-long-text', scenario: 'longText', run: openList },
+  { name: 'list-large', scenario: 'large', run: openList },
+  { name: 'list-no-matches', run: page => searchList(page, 'zoning') },
+  { name: 'detail', run: page => openProject(page, 'Okafor v. Meridian') },
+  {
+    name: 'detail-entries',
+    async run(page) {
+      await openProject(page, 'Okafor v. Meridian');
+      await page
+        .getByRole('heading', { name: 'Details' })
+        .evaluate(heading => heading.scrollIntoView());
+    },
+  },
+  { name: 'detail-closed', run: page => openProject(page, 'Trademark Filing') },
+  {
+    name: 'detail-long-text',
+    scenario: 'longText',
+    run: page => openProject(page, 'Reyes Estate'),
+  },
+  {
+    name: 'detail-deadline-done',
+    async run(page) {
+      await openProject(page, 'Okafor v. Meridian');
+      await page.getByRole('checkbox', { name: 'Reply brief' }).click();
+      await pressButton(page, 'Show 1 done');
+    },
+  },
+  {
+    name: 'deadline-sheet',
+    async run(page) {
+      await openProject(page, 'Lease Dispute');
+      await pressButton(page, /^Answer complaint/);
+    },
+  },
+  {
+    name: 'menu',
+    async run(page) {
+      await openProject(page, 'Lease Dispute');
+      await pressButton(page, 'More actions');
+    },
+  },
+  {
+    name: 'close-with-timer',
+    run: page => chooseMenuAction(page, 'Okafor v. Meridian', 'Close project'),
+  },
+  {
+    name: 'delete',
+    run: page => chooseMenuAction(page, 'Okafor v. Meridian', 'Delete project'),
+  },
+  { name: 'form-new', run: openNewProject },
+  {
+    name: 'form-errors',
+    async run(page) {
+      await openNewProject(page);
+      await getField(page, 'Project name').fill('Lease Dispute');
+      await pressButton(page, 'Harbor Co');
+      await getField(page, 'Matter number').fill('26-114/'.repeat(7));
+      await pressButton(page, 'Save');
+    },
+  },
+  {
+    name: 'form-edit',
+    async run(page) {
+      await openProject(page, 'Okafor v. Meridian');
+      await pressButton(page, 'Edit project');
+      await pressButton(page, /^Due date/);
+      await pickDate(page, '2027-03-01');
+      await getField(page, 'Aliases').fill('the hospital case');
+    },
+  },
+  { name: 'clients', run: openClientList },
+  { name: 'clients-empty', scenario: 'blank', run: openClientList },
+  { name: 'clients-long-text', scenario: 'longText', run: openClientList },
+  { name: 'client-detail', run: page => openClient(page, 'Harbor Co') },
+  {
+    name: 'client-detail-empty',
+    scenario: 'blank',
+    async run(page) {
+      await openClientList(page);
+      await pressButton(page, 'Add client');
+      await getField(page, 'Client name').fill('Northgate Partners');
+      await pressButton(page, 'Save');
+    },
+  },
+  {
+    name: 'client-delete-blocked',
+    async run(page) {
+      await openClient(page, 'Harbor Co');
+      await pressButton(page, 'Delete client');
+    },
+  },
+  {
+    name: 'client-form',
+    async run(page) {
+      await openClient(page, 'Harbor Co');
+      await pressButton(page, 'Edit client');
+    },
+  },
+];
