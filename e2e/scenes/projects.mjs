@@ -2,13 +2,8 @@ import { openTab, pickDate, pressButton } from '../actions.mjs';
 
 const openList = page => openTab(page, 'Projects');
 
-async function searchList(page, query) {
-  await openList(page);
-  await page.getByRole('searchbox').fill(query);
-}
-
 async function openProject(page, name) {
-  await searchList(page, name);
+  await openList(page);
   await pressButton(page, new RegExp(`^${name}.*this month`));
 }
 
@@ -43,7 +38,13 @@ export const scenes = [
   { name: 'list-empty', scenario: 'blank', run: openList },
   { name: 'list-long-text', scenario: 'longText', run: openList },
   { name: 'list-large', scenario: 'large', run: openList },
-  { name: 'list-no-matches', run: page => searchList(page, 'zoning') },
+  {
+    name: 'list-no-matches',
+    async run(page) {
+      await openList(page);
+      await page.getByRole('searchbox').fill('zoning');
+    },
+  },
   { name: 'detail', run: page => openProject(page, 'Okafor v. Meridian') },
   {
     name: 'detail-entries',
@@ -54,7 +55,28 @@ export const scenes = [
         .evaluate(heading => heading.scrollIntoView());
     },
   },
-  { name: 'detail-closed', run: page => openProject(page, 'Trademark Filing') },
+  {
+    name: 'detail-closed',
+    async run(page) {
+      await openProject(page, 'Reyes Estate');
+      await pressButton(page, 'More actions');
+      await pressButton(page, 'Close project');
+      await page.getByText('This project is closed').waitFor();
+    },
+  },
+  {
+    name: 'detail-empty',
+    scenario: 'blank',
+    async run(page) {
+      await openNewProject(page);
+      await getField(page, 'Project name').fill('Zoning Appeal');
+      await getField(page, 'Client').fill('Northgate Partners');
+      await pressButton(page, 'Save');
+      await page
+        .getByText('No time on this project yet.')
+        .scrollIntoViewIfNeeded();
+    },
+  },
   {
     name: 'detail-long-text',
     scenario: 'longText',

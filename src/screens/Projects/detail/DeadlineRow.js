@@ -81,7 +81,7 @@ export function DeadlineRow({ deadline, isProjectOpen, onToggleDone, onEdit }) {
                 })
               : dateText}
           </AppText>
-          {calculation && !calculation.resultAt.startsWith(date) && (
+          {calculation && !deadline.dueAt.startsWith(calculation.resultAt) && (
             <AppText variant="caption" color="warning">
               {t('projects.deadlines.differsFromCalculation')}
             </AppText>

@@ -25,6 +25,9 @@ export function ProjectFields({ project, client }) {
   return (
     <Section title={t('projects.detail.details')}>
       <RowGroup>
+        {project.name.length > MAX_HEADER_NAME_LENGTH && (
+          <TextRow title={t('projects.detail.name')} text={project.name} />
+        )}
         <ListRow
           leading={<ClientAvatar client={client} />}
           title={client.name}
@@ -34,9 +37,6 @@ export function ProjectFields({ project, client }) {
             navigation.navigate('ClientDetail', { clientId: client.id })
           }
         />
-        {project.name.length > MAX_HEADER_NAME_LENGTH && (
-          <TextRow title={t('projects.detail.name')} text={project.name} />
-        )}
         <ValueRow
           accessible
           title={t('projects.form.matterNumber')}
