@@ -38,6 +38,12 @@ export const scenes = [
     await chooseService(page, 'Mail');
     await page.getByRole('button', { name: 'Share as text' }).hover();
   }),
+  createScene('backward', async page => {
+    await setTriggerDate(page, '2027-02-26');
+    await chooseService(page, 'Mail');
+    await setPeriod(page, '14', 'Before');
+    await page.getByRole('button', { name: 'Share as text' }).hover();
+  }),
   createScene('notices', async page => {
     await chooseCourtState(page, 'California');
     await setTriggerDate(page, '2027-03-08');
@@ -58,6 +64,11 @@ export const scenes = [
     await pickDate(page, '2027-01-27');
   }),
   createScene('save', page => pressButton(page, 'Save as project')),
+  createScene('save-new-project', async page => {
+    await pressButton(page, 'Save as project');
+    await pressButton(page, 'New project');
+    await pressButton(page, 'Save deadline');
+  }),
   createScene('saved-empty', page => pressButton(page, 'Saved calculations')),
   createScene('saved', openSavedCalculations),
   createScene('calculation', async page => {

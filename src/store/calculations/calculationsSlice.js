@@ -5,7 +5,8 @@ import { createSlice } from '@reduxjs/toolkit';
  * holds its inputs and its result as it was counted, so a later change to the
  * holiday table or the closures does not alter it:
  * `{ id, projectId, deadlineId, title, triggerAt, amount, unit, direction,
- * serviceMethod, state, closures, resultAt, steps, warnings, cautious, createdAt }`.
+ * serviceMethod, allowsServiceDays, state, closures, resultAt, steps, warnings,
+ * cautious, createdAt }`.
  * Each step is a text whose first line is its date.
  */
 const calculationsSlice = createSlice({
