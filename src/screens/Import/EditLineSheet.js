@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { Sheet } from '../../components/common/Sheet';
@@ -62,7 +61,6 @@ function EditLinePage({ edit, onChange, onSave }) {
           hint={columnsHint}
           value={text}
           onChangeText={nextText => onChange({ ...edit, text: nextText })}
-          inputStyle={styles.input}
         />
       )}
     </SheetPage>
@@ -81,5 +79,3 @@ export function EditLineSheet({ edit, onChange, onSave }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ input: { height: 110 } });

@@ -2,7 +2,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
@@ -11,13 +11,11 @@ import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { IMPORT_LIMITS } from '../../domain/importing/importLimits';
 import { SPACING } from '../../theme/metrics';
-import { TYPOGRAPHY } from '../../theme/typography';
 import { RawTextField } from './RawTextField';
 import { useCountText } from './useCountText';
 
 /** A native text field lays out all its text on each keystroke, so longer text stays out of it. */
 const MAX_EDITABLE_LENGTH = 5000;
-const INPUT_HEIGHT = 4 * TYPOGRAPHY.body.lineHeight;
 
 function SourceButtons({ isMainAction, onText }) {
   const { t } = useTranslation();
@@ -76,7 +74,6 @@ export function PasteBox({
 }) {
   const { t } = useTranslation();
   const getCountText = useCountText();
-  const { fontScale } = useWindowDimensions();
 
   if (text.length > MAX_EDITABLE_LENGTH) {
     return (
@@ -98,7 +95,6 @@ export function PasteBox({
         placeholder={t('importing.boxPlaceholder')}
         value={text}
         onChangeText={onEdit}
-        inputStyle={[styles.input, { height: INPUT_HEIGHT * fontScale }]}
       />
       {text === '' && (
         <SourceButtons isMainAction={isMainAction} onText={onReplace} />
@@ -109,7 +105,6 @@ export function PasteBox({
 
 const styles = StyleSheet.create({
   box: { gap: SPACING.gap },
-  input: { ...TYPOGRAPHY.body, marginBottom: 12, paddingBottom: 0 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   button: { flexGrow: 1, minWidth: 130 },
 });
