@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { createDeadlineInput } from '../../../test/createDeadlineInput';
 import { createEntry, TODAY } from '../../../test/harborPractice';
 import {
   changeRecords,
@@ -13,8 +14,10 @@ import {
   runRowAction,
   typeText,
 } from '../../../test/renderApp';
+import { computeDeadline } from '../../domain/deadlines/computeDeadline';
 import { listOpenDeadlines } from '../../domain/projects/projectDeadlines';
 import { MS_PER_MINUTE, toRunning } from '../../domain/timers/timer';
+import { saveCalculation } from '../../store/calculations/saveCalculation';
 import { selectTimers } from '../../store/entries/entrySelectors';
 import { selectProjectEntries } from '../../store/projects/projectEntrySelectors';
 import { selectReviewedDraft } from '../../store/review/reviewSlice';
@@ -143,6 +146,38 @@ describe('deadlines', () => {
     expect(getLease(store).deadlines).toMatchObject([
       { title: 'Amended answer', dueAt: '2027-01-15' },
     ]);
+  });
+
+  async function renderWithCalculation() {
+    const { store } = await renderLeaseDetail();
+    const input = createDeadlineInput({ triggerAt: `${TODAY}T10:00` });
+    const calculation = {
+      ...input,
+      ...computeDeadline(input),
+      title: 'Answer',
+      steps: [],
+    };
+    act(() => store.dispatch(saveCalculation(calculation, 'lease')));
+    await advanceTime();
+  }
+
+  test('a calculated one opens its calculation', async () => {
+    await renderWithCalculation();
+    await press('How Answer was counted');
+    expect(
+      screen.getByText('Verify against local rules and court orders.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a calculated one is flagged after its date is edited', async () => {
+    await renderWithCalculation();
+    await press(/^Answer/);
+    await press(/^Date, /);
+    await pickDate('2027-02-09T12:00');
+    await press('Save');
+    expect(
+      screen.getByText('Changed since it was calculated'),
+    ).toBeOnTheScreen();
   });
 
   test('deleting one moves the due date to the next', async () => {

@@ -93,6 +93,7 @@ describe('rendering', () => {
     const listRenderedIds = spyOnRowRenders();
     await typeText(SEARCH_LABEL, 'r');
     await typeText(SEARCH_LABEL, 'rb');
+    expect(listRowNames()).toEqual(['Lease Dispute']);
     expect(listRenderedIds()).toEqual([]);
   });
 

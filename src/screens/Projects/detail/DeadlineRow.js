@@ -13,6 +13,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import { countDaysBetween } from '../../../domain/dates/calendarDate';
 import { getDeadlineFormValues } from '../../../domain/projects/deadlineForm';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useLayout } from '../../../hooks/useLayout';
 import { selectCalculationsByDeadlineId } from '../../../store/calculations/calculationSelectors';
 import { selectToday } from '../../../store/device/deviceSlice';
 import { MIN_TARGET_SIZE } from '../../../theme/metrics';
@@ -35,6 +36,7 @@ export function DeadlineRow({ deadline, isProjectOpen, onToggleDone, onEdit }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate, formatTime } = useFormatter();
+  const { isStacked } = useLayout();
   const navigation = useNavigation();
   const calculation = useSelector(
     state => selectCalculationsByDeadlineId(state)[deadline.id],
@@ -65,7 +67,7 @@ export function DeadlineRow({ deadline, isProjectOpen, onToggleDone, onEdit }) {
         onPress={onEdit}
         style={styles.content}
       >
-        <View style={styles.texts}>
+        <View style={[styles.texts, isStacked && styles.fullWidth]}>
           <AppText
             variant="bodyBold"
             color={isDone ? 'textSecondary' : 'text'}
@@ -127,7 +129,9 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingVertical: 11,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  // The badge wraps below when the date would not fit beside it.
+  texts: { flexGrow: 1, flexBasis: 112 },
+  fullWidth: { flexBasis: '100%' },
   done: { textDecorationLine: 'line-through' },
   calculation: { marginRight: -4 },
 });

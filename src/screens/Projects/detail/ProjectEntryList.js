@@ -13,22 +13,32 @@ import { VirtualList } from '../../../components/common/VirtualList';
 import { EntryRow } from '../../../components/entries/EntryRow';
 import { formatHours } from '../../../domain/entries/hours';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useLayout } from '../../../hooks/useLayout';
 import { selectProjectMonths } from '../../../store/projects/projectEntrySelectors';
 import { createEntryListItems } from './entryListItems';
 
 function MonthHeading({ monthKey, totals }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const { isStacked } = useLayout();
+  const split = (
+    <AppText
+      variant="small"
+      color="textSecondary"
+      style={isStacked ? styles.splitBelow : styles.splitBeside}
+    >
+      {t('common.totalsSplit', mapValues(totals, formatHours))}
+    </AppText>
+  );
   return (
-    <SectionLabel
-      title={formatDate(`${monthKey}-01`, 'monthAndYear')}
-      trailing={
-        <AppText variant="small" color="textSecondary" style={styles.split}>
-          {t('common.totalsSplit', mapValues(totals, formatHours))}
-        </AppText>
-      }
-      style={styles.heading}
-    />
+    <>
+      <SectionLabel
+        title={formatDate(`${monthKey}-01`, 'monthAndYear')}
+        trailing={!isStacked && split}
+        style={styles.heading}
+      />
+      {isStacked && split}
+    </>
   );
 }
 
@@ -86,5 +96,6 @@ export function ProjectEntryList({ project, header }) {
 
 const styles = StyleSheet.create({
   heading: { paddingTop: 16 },
-  split: { maxWidth: '62%', textAlign: 'right' },
+  splitBelow: { marginTop: -6, paddingHorizontal: 4, paddingBottom: 8 },
+  splitBeside: { maxWidth: '62%', textAlign: 'right' },
 });
