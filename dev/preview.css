@@ -90,7 +90,7 @@ body,
   color-scheme: dark;
 }
 /* A phone's multi-line input grows with its text. */
-#root textarea:not([rows='3']) {
+textarea:not(.panel *) {
   field-sizing: content;
 }
 

@@ -1,7 +1,8 @@
-// Usage: npm run screenshots -- [--only REGEX] [--variants light,dark,...]
+// Usage: npm run screenshots -- [--only REGEX] [--variants light,dark,...] [--workers N]
 import { parseArgs } from 'node:util';
 import { importDirectory } from './importDirectory.mjs';
 import { PHONE, startPreview } from './preview.mjs';
+import { startBundleServer } from './servers.mjs';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const ANIMATION_SETTLE_MS = 700;
@@ -19,6 +20,7 @@ const VARIANTS = {
 const { values } = parseArgs({
   options: {
     only: { type: 'string', default: '' },
+    workers: { type: 'string', default: '2' },
     variants: { type: 'string', default: Object.keys(VARIANTS).join(',') },
   },
 });
@@ -33,7 +35,7 @@ const scenes = (await importDirectory('scenes'))
   )
   .filter(scene => new RegExp(values.only).test(scene.name));
 
-const preview = await startPreview();
+const preview = await startPreview(await startBundleServer());
 
 async function captureScene({ name, run, ...options }, variant) {
   const { page, problems } = await preview.openApp({
@@ -55,12 +57,18 @@ async function captureScene({ name, run, ...options }, variant) {
   }
 }
 
-try {
-  for (const variant of values.variants.split(',')) {
-    for (const scene of scenes) {
-      await captureScene(scene, variant);
-    }
+const jobs = values.variants
+  .split(',')
+  .flatMap(variant => scenes.map(scene => [scene, variant]));
+
+async function runJobs() {
+  while (jobs.length > 0) {
+    await captureScene(...jobs.shift());
   }
+}
+
+try {
+  await Promise.all(Array.from({ length: Number(values.workers) }, runJobs));
 } finally {
   await preview.stop();
 }

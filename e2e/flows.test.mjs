@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { importDirectory } from './importDirectory.mjs';
 import { startPreview } from './preview.mjs';
+import { startDevServer } from './servers.mjs';
 
 const modules = await importDirectory('flows');
-const preview = await startPreview();
+const preview = await startPreview(await startDevServer());
 after(preview.stop);
 
 // A flow is `{ name, run(page), ...options of openApp }`.

@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
 import { chromium } from 'playwright-core';
-import { createServer } from 'vite';
 
 // A Wednesday, so that every run sees the same week.
 const START_TIME = new Date('2027-01-13T15:00:00-05:00');
@@ -53,13 +52,8 @@ export function setControls(page, controls) {
   }, toStorageItems(controls));
 }
 
-/** Starts the preview server and Chromium. */
-export async function startPreview() {
-  const server = await createServer({
-    logLevel: 'error',
-    server: { host: '127.0.0.1', port: 0, watch: null },
-  });
-  await server.listen();
+/** Starts Chromium on the preview that server serves. */
+export async function startPreview(server) {
   const [baseUrl] = server.resolvedUrls.local;
   const browser = await chromium.launch({ executablePath: findChromium() });
 

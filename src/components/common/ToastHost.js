@@ -35,7 +35,7 @@ export function ToastHost({ isAtTop = false }) {
         <AppText
           variant="bodyMedium"
           color="onToast"
-          numberOfLines={3}
+          numberOfLines={5}
           style={styles.message}
         >
           {toast.message}
@@ -72,6 +72,7 @@ const createStyles = ({ colors, shadows }) =>
     },
     message: { flex: 1, paddingHorizontal: 16, paddingVertical: 14 },
     action: {
+      maxWidth: '50%',
       minHeight: MIN_TARGET_SIZE,
       justifyContent: 'center',
       paddingHorizontal: 16,

@@ -85,11 +85,32 @@ export const EntryRow = memo(function EntryRow({
     .filter(Boolean)
     .join(', ');
 
+  const isCompact = narrativeLines === 1 && !dateLine && !isStacked;
+
+  const narrativeText = (
+    <HighlightedText
+      text={narrative}
+      spans={narrativeSpans}
+      variant="caption"
+      color={isCompact ? 'textSecondary' : 'text'}
+      numberOfLines={isStacked ? narrativeLines * 2 : narrativeLines}
+    />
+  );
+  const statusText = (
+    <AppText
+      variant="tiny"
+      color={entry.billable ? 'primary' : 'textSecondary'}
+      style={styles.status}
+    >
+      {status}
+    </AppText>
+  );
+
   return (
     <SwipeRow
       itemId={entry.id}
       label={label}
-      style={[styles.row, narrativeLines !== 1 && styles.topAligned]}
+      style={[styles.row, !isCompact && styles.topAligned]}
       {...swipeActions}
     >
       {heading !== 'date' && !isStacked && <ClientAvatar client={client} />}
@@ -106,29 +127,27 @@ export const EntryRow = memo(function EntryRow({
             {hours}
           </AppText>
         </View>
-        <View style={!isStacked && styles.line}>
-          <View style={!isStacked && styles.fill}>
-            {dateLine && (
-              <AppText variant="captionBold" color="textSecondary">
-                {dateLine}
-              </AppText>
-            )}
-            <HighlightedText
-              text={narrative}
-              spans={narrativeSpans}
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={isStacked ? narrativeLines * 2 : narrativeLines}
-            />
+        {isCompact ? (
+          <View style={styles.line}>
+            <View style={styles.fill}>{narrativeText}</View>
+            {statusText}
           </View>
-          <AppText
-            variant="tiny"
-            color={entry.billable ? 'primary' : 'textSecondary'}
-            style={styles.status}
-          >
-            {status}
-          </AppText>
-        </View>
+        ) : (
+          <>
+            <View style={styles.detailLine}>
+              <AppText
+                variant="captionBold"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.detail}
+              >
+                {dateLine ?? client?.name}
+              </AppText>
+              {statusText}
+            </View>
+            {narrativeText}
+          </>
+        )}
       </View>
     </SwipeRow>
   );
@@ -145,6 +164,14 @@ const styles = StyleSheet.create({
   topAligned: { alignItems: 'flex-start' },
   content: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
+  detailLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 10,
+    marginBottom: 2,
+  },
+  detail: { flexShrink: 1 },
   fill: { flex: 1 },
   status: { marginTop: 2 },
 });

@@ -1,0 +1,25 @@
+import { build, createServer, preview } from 'vite';
+
+const LISTEN_OPTIONS = { host: '127.0.0.1', port: 0 };
+
+/** Starts the server of `npm run dev`. */
+export async function startDevServer() {
+  const server = await createServer({
+    logLevel: 'error',
+    server: { ...LISTEN_OPTIONS, watch: null },
+  });
+  return server.listen();
+}
+
+/** Serves the preview as one bundle, which loads several times faster than its modules do. */
+export async function startBundleServer() {
+  // A development build keeps React's warnings.
+  process.env.NODE_ENV = 'development';
+  const config = {
+    logLevel: 'error',
+    mode: 'development',
+    preview: LISTEN_OPTIONS,
+  };
+  await build(config);
+  return preview(config);
+}
