@@ -28,15 +28,16 @@ export const flows = [
     async run(page) {
       await openTab(page, 'Projects');
       const rows = page.getByRole('button', { name: /hours this month/ });
-      const firstHeading = page.getByRole('heading', { name: /^Overdue/ });
-      await rows.first().hover();
+      const firstLabel = await rows.first().getAttribute('aria-label');
+      const firstRow = page.getByRole('button', { name: firstLabel });
+      await firstRow.hover();
       await page.mouse.wheel(0, 40000);
-      await firstHeading.waitFor({ state: 'hidden' });
+      await firstRow.waitFor({ state: 'detached' });
       assert.ok((await rows.count()) < MAX_RENDERED_ROW_COUNT);
 
-      await page.getByRole('searchbox').fill('e');
+      await page.getByRole('searchbox').fill(firstLabel[0]);
 
-      await firstHeading.waitFor();
+      await firstRow.waitFor();
     },
   },
 ];

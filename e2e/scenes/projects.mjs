@@ -33,6 +33,28 @@ function getField(page, name) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
+/** Leaves a tombstone for the project alone, as a sync from another device does. */
+function deleteRemotely(page, projectName) {
+  return page.evaluate(name => {
+    const { store } = window.preview;
+    const project = Object.values(store.getState().records.projects).find(
+      other => other.name === name,
+    );
+    store.dispatch({
+      type: 'records/saved',
+      payload: { projects: [{ ...project, deleted: true }] },
+    });
+  }, projectName);
+}
+
+async function createProject(page) {
+  await openNewProject(page);
+  await getField(page, 'Project name').fill('Zoning Appeal');
+  await getField(page, 'Client').fill('Northgate Partners');
+  await pressButton(page, 'Save');
+  await page.getByRole('heading', { name: 'Zoning Appeal' }).waitFor();
+}
+
 export const scenes = [
   { name: 'list', run: openList },
   { name: 'list-empty', scenario: 'blank', run: openList },
@@ -61,20 +83,50 @@ export const scenes = [
       await openProject(page, 'Reyes Estate');
       await pressButton(page, 'More actions');
       await pressButton(page, 'Close project');
-      await page.getByText('This project is closed').waitFor();
+      await page.getByText('Project closed').first().waitFor();
     },
   },
   {
     name: 'detail-empty',
     scenario: 'blank',
     async run(page) {
-      await openNewProject(page);
-      await getField(page, 'Project name').fill('Zoning Appeal');
-      await getField(page, 'Client').fill('Northgate Partners');
-      await pressButton(page, 'Save');
+      await createProject(page);
       await page
-        .getByText('No time on this project yet.')
+        .getByRole('heading', { name: 'No time on this project yet.' })
         .scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'detail-deleted',
+    scenario: 'blank',
+    async run(page) {
+      await createProject(page);
+      await deleteRemotely(page, 'Zoning Appeal');
+    },
+  },
+  {
+    name: 'detail-deleted-with-time',
+    async run(page) {
+      await openProject(page, 'Lease Dispute');
+      await deleteRemotely(page, 'Lease Dispute');
+    },
+  },
+  {
+    name: 'detail-calculated-deadline',
+    async run(page) {
+      await openProject(page, 'Okafor v. Meridian');
+      await page.evaluate(() =>
+        window.preview.store.dispatch({
+          type: 'calculations/calculationsSaved',
+          payload: [
+            {
+              id: 'calculation',
+              deadlineId: 'okafor-2',
+              resultAt: '2027-01-14',
+            },
+          ],
+        }),
+      );
     },
   },
   {

@@ -118,7 +118,7 @@ describe('deadlines', () => {
     await renderLeaseDetail();
     await press('Add deadline');
     await press('Save');
-    expect(screen.getByRole('alert')).toHaveTextContent('Fill this in.');
+    expect(screen.getByRole('alert')).toHaveTextContent('This can’t be empty.');
   });
 
   test('changing the date keeps the time', async () => {

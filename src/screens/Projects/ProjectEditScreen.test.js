@@ -56,8 +56,8 @@ test('opens a new project after Save', async () => {
 });
 
 test.each([
-  ['Project name', ' ', 'Fill this in.'],
-  ['Client', '', 'Fill this in.'],
+  ['Project name', ' ', 'This can’t be empty.'],
+  ['Client', '', 'This can’t be empty.'],
   ['Matter number', '1'.repeat(41), 'Use at most 40 characters. This has 41.'],
   ['Aliases', 'a'.repeat(121), 'Use at most 120 characters. This has 121.'],
 ])('shows the error of an invalid %s', async (label, text, message) => {
