@@ -41,7 +41,7 @@ async function openGroup(page) {
 }
 
 async function search(page, query) {
-  await pressButton(page, 'Search');
+  await pressButton(page, 'Search entries');
   await page.getByRole('searchbox').fill(query);
 }
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import sumBy from 'lodash-es/sumBy';
 import { Dimensions } from 'react-native';
 import { toPaused } from '../../src/domain/timers/timer';
@@ -92,6 +92,23 @@ describe('export', () => {
     expect(screen.getByRole('button', { name: 'Export CSV' })).toBeBusy();
   });
 
+  test('shows the progress of a long export', async () => {
+    await openReports();
+    await press('Custom', 'radio');
+    await press('All time');
+    // With a second between clock readings, each of the two months takes its own slice.
+    let nowMs = Date.now();
+    const clock = jest
+      .spyOn(Date, 'now')
+      .mockImplementation(() => (nowMs += 1000));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Export CSV' }));
+    await act(async () => jest.advanceTimersByTime(1));
+    clock.mockRestore();
+
+    expect(screen.getByText('Exporting 50%')).toBeOnTheScreen();
+  });
+
   test('shows a failure and retries', async () => {
     const { services } = await openReports();
     services.files.shareFile.mockRejectedValueOnce(new Error('disk full'));
@@ -138,6 +155,29 @@ describe('periods', () => {
       await press('Previous month');
       expect(getTotalHours()).toBe(0);
     }),
+  );
+
+  test.each([
+    ['Monday', 1, ['Saturday, January 16', 'Sunday, January 17'], 2],
+    ['Sunday', 0, ['Saturday, January 16'], 1],
+  ])(
+    'the week strip and the report agree on a weekend when weeks start on %s',
+    async (weekday, weekStartsOn, expectedDays, expectedHours) => {
+      const entries = ['2027-01-16', '2027-01-17'].map(date =>
+        createEntry({ id: date, date, durationMin: 60 }),
+      );
+      await renderApp({
+        records: { ...HARBOR_RECORDS, entries },
+        settings: { weekStartsOn },
+      });
+      const stripLabels = screen
+        .getAllByRole('button', { name: /January \d+, 1\.0 hours/ })
+        .map(day => day.props.accessibilityLabel);
+      await openTab('Reports');
+
+      expect(stripLabels).toEqual(expectedDays.map(day => `${day}, 1.0 hours`));
+      expect(getTotalHours()).toBe(expectedHours);
+    },
   );
 
   test('returns to this week from another one', async () => {
@@ -229,6 +269,16 @@ describe('summary and groups', () => {
     await press('Back');
 
     expect(getSummary()).toBe('3.5 hours: 3.5 billable, 0.0 non-billable');
+  });
+
+  test('an entry opens in Review from its group', async () => {
+    await openReports();
+    await press(/^Harbor Co/);
+    await press(/Review notice/);
+    await typeText('Narrative', 'Review notice of default');
+    await press('Save');
+
+    expect(screen.getByText('Review notice of default')).toBeOnTheScreen();
   });
 
   test('a tablet keeps its group open when an edit reorders the groups', async () => {

@@ -8,11 +8,12 @@ export function ExportButton({ filter, title, ...buttonProps }) {
   const { t } = useTranslation();
   const { progress, startExport } = useReportExport(filter);
   const percent = Math.round(progress * 100);
+  const hasPercent = percent > 0 && percent < 100;
   return (
     <Button
       variant="tint"
       icon={Share}
-      title={percent > 0 ? t('reports.export.progress', { percent }) : title}
+      title={hasPercent ? t('reports.export.progress', { percent }) : title}
       isBusy={progress !== null}
       onPress={startExport}
       {...buttonProps}

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
@@ -13,6 +13,9 @@ import { findMatchSpans } from '../../domain/reports/searchEntries';
 import { SPACING } from '../../theme/metrics';
 import { SummaryCard } from '../Reports/SummaryCard';
 import { useReportText } from '../Reports/useReportText';
+
+// FlashList lays out every item of its data, so a keystroke hands it only the first page.
+const PAGE_SIZE = 100;
 
 function MatchRow({ entry, terms }) {
   const spans = useMemo(
@@ -55,15 +58,19 @@ export const SearchResults = memo(function SearchResults({
 }) {
   const { translateCount } = useReportText();
   const listRef = useRef(null);
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const rows = useMemo(() => entries.slice(0, rowCount), [entries, rowCount]);
 
   useEffect(() => {
+    setRowCount(PAGE_SIZE);
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
   return (
     <VirtualList
       ref={listRef}
-      data={entries}
+      data={rows}
+      onEndReached={() => setRowCount(rows.length + PAGE_SIZE)}
       keyboardDismissMode="on-drag"
       renderItem={({ item, index }) => (
         <CardRow isFirst={index === 0} isLast={index === entries.length - 1}>

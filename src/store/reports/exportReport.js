@@ -6,8 +6,8 @@ import { selectLookups, selectMonthlyEntries } from './reportSelectors';
 
 /**
  * Opens the share sheet with the CSV of filter, which must match an entry.
- * onProgress receives the finished fraction of a long export. Rejects when the
- * file cannot be written or shared.
+ * onProgress receives the finished fraction, and 1 before sharing. Rejects when
+ * the file cannot be written or shared.
  */
 export function exportReport(filter, onProgress) {
   return async (dispatch, getState, { files }) => {
@@ -19,6 +19,7 @@ export function exportReport(filter, onProgress) {
         createExportCsv(entries, lookups, { hasHeader: index === 0 }),
       { onProgress },
     );
+    onProgress?.(1);
     // An earlier file that cannot be removed must not prevent this export.
     await files.clearSharedFiles().catch(noop);
     await files.shareFile({
