@@ -29,6 +29,8 @@ const createStyles = ({ colors }) =>
       borderTopRightRadius: RADII.card,
     },
     last: {
+      // Keeps every slice equally tall, so that a recycled row leaves no seam.
+      marginBottom: -1,
       borderBottomWidth: 1,
       borderBottomLeftRadius: RADII.card,
       borderBottomRightRadius: RADII.card,

@@ -85,7 +85,7 @@ export const EntryRow = memo(function EntryRow({
     .filter(Boolean)
     .join(', ');
 
-  const isCompact = narrativeLines === 1 && !dateLine && !isStacked;
+  const isCompact = narrativeLines > 0 && !dateLine && !isStacked;
 
   const narrativeText = (
     <HighlightedText
