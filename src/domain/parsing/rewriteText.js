@@ -1,19 +1,12 @@
+import last from 'lodash-es/last';
+import trimEnd from 'lodash-es/trimEnd';
+
 const SEPARATORS = ',;:.!?—–-';
+const DANGLING_CHARACTERS = ' ,;:—–-';
 const CLOSING_BRACKETS = { '(': ')', '[': ']' };
 
 // Punctuation that only separated a removed phrase from what follows; ".5" and ";word" are text.
 const LEADING_SEPARATORS_PATTERN = /^(?:[\s,:!?—–]|[.;-](?![\w]))+/;
-
-function trimEndSeparators(text, separators) {
-  let end = text.length;
-  while (
-    end > 0 &&
-    (separators.includes(text[end - 1]) || /\s/.test(text[end - 1]))
-  ) {
-    end -= 1;
-  }
-  return text.slice(0, end);
-}
 
 /** Splits text at the edits that remove something, and applies those that replace something. */
 function listKeptPieces(text, edits) {
@@ -22,7 +15,8 @@ function listKeptPieces(text, edits) {
   for (const { start, end, replacement } of edits) {
     pieces[pieces.length - 1] += text.slice(index, start) + (replacement ?? '');
     if (replacement === undefined) {
-      pieces.push('');
+      // A removed bracket may close one that stays, as in "notice (lease dispute) 2 hours".
+      pieces.push(...(text.slice(start, end).match(/[()[\]]/g) ?? []), '');
     }
     index = Math.max(index, end);
   }
@@ -54,11 +48,13 @@ function joinPieces(leftPiece, rightPiece) {
  */
 export function rewriteText(text, edits) {
   const pieces = listKeptPieces(text, edits);
-  const rewrittenText = pieces.reduce(joinPieces).trim();
   const endsWithRemoval =
     pieces.length > 1 &&
-    pieces[pieces.length - 1].replace(LEADING_SEPARATORS_PATTERN, '') === '';
+    last(pieces).replace(LEADING_SEPARATORS_PATTERN, '') === '';
   return endsWithRemoval
-    ? trimEndSeparators(rewrittenText, ',;:—–-')
-    : rewrittenText;
+    ? trimEnd(
+        pieces.slice(0, -1).reduce(joinPieces).trim(),
+        DANGLING_CHARACTERS,
+      )
+    : pieces.reduce(joinPieces).trim();
 }

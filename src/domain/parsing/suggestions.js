@@ -1,14 +1,12 @@
 import sortBy from 'lodash-es/sortBy';
 import { parseDurationText } from '../entries/durationText';
-import { getProjectSearchText } from '../projects/searchProjects';
-import { foldText, getNameKey, splitSearchTerms } from '../text/normalizeText';
+import { foldText, getNameKey } from '../text/normalizeText';
 import {
   indexTriggerWords,
   isPrefixPosition,
 } from '../triggerWords/findTriggerWords';
 import { insertExpansion, shiftSpans } from '../triggerWords/inlineExpansion';
-import { isOpenProject } from './names/nameIndex';
-import { getExactKey, getQualifiedName } from './names/nameKeys';
+import { suggestProjects } from './typing/suggestProjects';
 
 const MAX_SUGGESTION_COUNT = 8;
 const MAX_QUERY_LENGTH = 60;
@@ -77,53 +75,6 @@ function suggestTags(query) {
   }));
 }
 
-const searchTextByProject = new WeakMap();
-
-/** Returns the project's words, each after a space. Cached, because every keystroke searches all projects. */
-function getSearchText(project, client) {
-  const cached = searchTextByProject.get(project);
-  if (cached && cached.client === client) {
-    return cached;
-  }
-  const text = getProjectSearchText({ aliases: [], ...project }, client);
-  const searchText = {
-    client,
-    words: ` ${text.replace(/\s/g, ' ')} ${text.replace(/ /g, '').replace(/\n/g, ' ')}`,
-    nameKey: getExactKey(project.name),
-  };
-  searchTextByProject.set(project, searchText);
-  return searchText;
-}
-
-function suggestProjects(query, { projects, clientsById }) {
-  const terms = splitSearchTerms(query).map(term => ` ${term}`);
-  const openProjects = projects.filter(isOpenProject);
-  const searchTexts = openProjects.map(project =>
-    getSearchText(project, clientsById[project.clientId]),
-  );
-  return openProjects
-    .filter((_, index) =>
-      terms.every(term => searchTexts[index].words.includes(term)),
-    )
-    .slice(0, MAX_SUGGESTION_COUNT)
-    .map(project => {
-      const client = clientsById[project.clientId];
-      const nameKey = getExactKey(project.name);
-      const isNameShared =
-        searchTexts.filter(other => other.nameKey === nameKey).length > 1;
-      const name = isNameShared
-        ? getQualifiedName(project, client)
-        : project.name;
-      return {
-        type: 'project',
-        label: project.name,
-        detail: client?.name ?? '',
-        // The quotes keep the words typed next from becoming part of the name.
-        insertText: `@"${name}"`,
-      };
-    });
-}
-
 const SUGGESTERS = {
   ';': suggestTriggerWords,
   '#': suggestTags,
@@ -140,7 +91,7 @@ export function getSuggestions({ text, cursorIndex, ...sources }) {
     return [];
   }
   const { prefix, query, start, end } = token;
-  return SUGGESTERS[prefix](query, sources)
+  return SUGGESTERS[prefix](query, sources, MAX_SUGGESTION_COUNT)
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(suggestion => ({ ...suggestion, start, end }));
 }

@@ -81,6 +81,11 @@ export function getPreviousKey(tokens, index) {
   return tokens[index]?.followsPause ? undefined : tokens[index - 1]?.key;
 }
 
+/** Returns whether the whole word key precedes index in the same phrase; "follow-on" is not "on". */
+export function followsWord(tokens, index, key) {
+  return getPreviousKey(tokens, index) === key && !tokens[index - 1].isJoined;
+}
+
 /** Converts a token range to character offsets. */
 export function getCharacterRange(tokens, { start, end }) {
   return { start: tokens[start].start, end: tokens[end - 1].end };

@@ -1,3 +1,4 @@
+import range from 'lodash-es/range';
 import { getNameKey } from '../text/normalizeText';
 
 const TRIGGER_PATTERN = /;([\p{L}\p{N}]+(?:[_-][\p{L}\p{N}]+)*)/gu;
@@ -8,8 +9,12 @@ export function isPrefixPosition(text, index) {
   return index === 0 || OPENING_PATTERN.test(text[index - 1]);
 }
 
-export function isInsideSpans(spans, index) {
-  return spans.some(span => span.start <= index && index < span.end);
+/** Keeps the items whose start is in none of spans. */
+export function keepOutsideSpans(items, spans) {
+  const coveredIndexes = new Set(
+    spans.flatMap(({ start, end }) => range(start, end)),
+  );
+  return items.filter(({ start }) => !coveredIndexes.has(start));
 }
 
 export function indexTriggerWords(triggerWords) {
@@ -26,15 +31,13 @@ export function indexTriggerWords(triggerWords) {
  * @returns {{ start, end, word, triggerWord }[]} triggerWord is undefined for an unknown word.
  */
 export function findTriggerWords(text, expandedSpans, triggerWordsByKey) {
-  return Array.from(text.matchAll(TRIGGER_PATTERN))
-    .filter(
-      ({ index }) =>
-        isPrefixPosition(text, index) && !isInsideSpans(expandedSpans, index),
-    )
+  const words = Array.from(text.matchAll(TRIGGER_PATTERN))
+    .filter(({ index }) => isPrefixPosition(text, index))
     .map(({ 0: prefixedWord, 1: word, index }) => ({
       start: index,
       end: index + prefixedWord.length,
       word,
       triggerWord: triggerWordsByKey.get(getNameKey(word)),
     }));
+  return keepOutsideSpans(words, expandedSpans);
 }

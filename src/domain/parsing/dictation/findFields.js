@@ -1,179 +1,120 @@
-import sortBy from 'lodash-es/sortBy';
+import { getNextKey } from '../tokens';
+import { HOUR_UNITS, MINUTE_UNITS } from '../wordLists/timeWords';
 import {
   dropCorrected,
   linkCorrections,
   listWithCorrected,
 } from './corrections';
-import { findDates, judgeDate } from './dates';
-import {
-  CERTAIN_DURATION_SCORE,
-  MIN_DURATION_SCORE,
-  findDurations,
-  scoreDuration,
-} from './durations';
+import { findDates, selectDates } from './dates/findDates';
+import { findDurations } from './durations/findDurations';
+import { selectDurations } from './durations/selectDurations';
 import { createLayout } from './layout';
-import { STRENGTH, findNameCandidates, isMisheardWord } from './nameCandidates';
-import { createNameMention, selectNames } from './names';
-import { findStatuses, isStatedStatus } from './statuses';
+import { STRENGTH, isMisheardWord, keepIfAny } from './projects/nameCandidates';
+import { findNames } from './projects/findNames';
+import { selectNames } from './projects/selectNames';
+import { findStatuses, selectStatuses } from './statuses';
+import { hasMark, markRanges, maskTokens } from './tokenRanges';
 
-function markTokens(tokens, ranges) {
-  const isMarked = tokens.map(() => false);
-  ranges.forEach(({ start, end }) => isMarked.fill(true, start, end));
-  return isMarked;
+/** The numbers in "Fund Three", "Pier 9" and "matter 3312" belong to the name, unless a unit follows them. */
+function ownsItsWords(tokens, name) {
+  const nextKey = getNextKey(tokens, name.end);
+  if (name.lastPart || HOUR_UNITS.has(nextKey) || MINUTE_UNITS.has(nextKey)) {
+    return false;
+  }
+  if (name.isMatterNumber) {
+    return name.hasLabel || name.end - name.start > 2;
+  }
+  return name.similarity === 1
+    ? name.isWhole || name.wordCount > 1
+    : name.isWhole && name.wordCount > 1;
 }
 
-/** The numbers in "Fund Three", "Pier 9" and "matter 3312" belong to the name. */
-function ownsItsNumbers(name) {
+function isLikelyName(name) {
   return (
-    !name.lastPart &&
-    (name.isMatterNumber
-      ? name.hasLabel || name.end - name.start > 2
-      : name.isWhole ||
-        (name.similarity === 1 &&
-          name.strength >= STRENGTH.ordinaryWords &&
-          name.matches.some(match => match.wordCount > 1)))
+    name.isWhole ||
+    name.hasPreposition ||
+    (name.strength >= STRENGTH.distinctive && !isMisheardWord(name))
   );
 }
 
-/** In "20 minutes, no, 40" the correction has the unit of what it corrects. */
-function inheritUnit(duration) {
-  const countsMinutes =
-    duration.form === 'integer' &&
-    duration.minutes >= 5 * 60 &&
-    listWithCorrected(duration).some(other => other.countsMinutes);
-  return countsMinutes
-    ? { ...duration, minutes: duration.minutes / 60 }
-    : duration;
+/** Finds what could be a field. Each stage is blind to the tokens that the earlier ones consumed. */
+function findMentions(tokens, { nameIndex, today }) {
+  const names = findNames(tokens, nameIndex);
+  const unnamedTokens = maskTokens(
+    tokens,
+    names.filter(name => ownsItsWords(tokens, name)),
+  );
+  const dates = findDates(unnamedTokens, today);
+  const undatedTokens = maskTokens(unnamedTokens, dates);
+  const durations = findDurations(undatedTokens);
+  const statuses = findStatuses(
+    maskTokens(
+      undatedTokens,
+      durations.filter(({ form }) => form !== 'integer'),
+    ),
+  );
+  return { names, dates, durations, statuses, unnamedTokens };
 }
 
-function selectDurations(tokens, mentions, getSurroundings) {
-  const scoredMentions = mentions.map(mention => ({
-    ...mention,
-    score: scoreDuration(tokens, mention, getSurroundings(mention)),
-  }));
-  // In "two, no, three hours" the first number has no unit yet.
-  const isCorrectable = ({ score, form, end }) =>
-    score >= MIN_DURATION_SCORE ||
-    (form === 'integer' &&
-      /^(?:no|sorry|i|make|actually|wait)$/.test(tokens[end]?.key));
-  return dropCorrected(linkCorrections(tokens, scoredMentions, isCorrectable))
-    .map(duration =>
-      duration.corrects &&
-      listWithCorrected(duration).some(
-        ({ score }) => score >= MIN_DURATION_SCORE,
-      )
-        ? inheritUnit({
-            ...duration,
-            score: Math.max(
-              CERTAIN_DURATION_SCORE,
-              duration.corrects.score,
-              duration.score,
-            ),
-          })
-        : duration,
-    )
-    .filter(duration => duration.score >= MIN_DURATION_SCORE);
+function applyCorrections(tokens, mentions) {
+  return dropCorrected(linkCorrections(tokens, mentions, () => true));
 }
 
 /**
- * Finds the phrases of tokens that state a field. Each stage finds its possible
- * mentions, and then judges them by their neighbors from the other stages.
+ * Finds the phrases of tokens that state a field: first all possible mentions,
+ * then those that their neighbors confirm, from the surest kind to the least sure.
  * @returns {{ durations, names, dates, statuses }} Lists of mentions, each in order.
  */
-export function findFields(tokens, { nameIndex, today }) {
-  const possibleNames = findNameCandidates(tokens, nameIndex).map(candidate =>
-    createNameMention(tokens, candidate),
-  );
-  const reservedNames = possibleNames.filter(ownsItsNumbers);
-  const possibleDates = findDates(
-    tokens,
-    markTokens(tokens, reservedNames),
-    today,
-  );
-  const numberedDates = possibleDates.filter(
-    date => !/^\d+\/\d+$/.test(tokens[date.start].key),
-  );
-  const possibleDurations = findDurations(
-    tokens,
-    markTokens(tokens, [...reservedNames, ...numberedDates]),
-  );
-  const isDurationOrName = markTokens(tokens, [
-    ...reservedNames,
-    ...possibleDurations.filter(({ form }) => form !== 'integer'),
-  ]);
-  const possibleStatuses = sortBy(
-    findStatuses(tokens, isDurationOrName),
-    'start',
-  );
-  const freeDates = possibleDates.filter(date => !isDurationOrName[date.start]);
-  const likelyNames = possibleNames.filter(
-    name =>
-      (name.strength >= STRENGTH.distinctive && !isMisheardWord(name)) ||
-      name.isWhole ||
-      name.hasPreposition,
-  );
+export function findFields(tokens, context) {
+  const possible = findMentions(tokens, context);
+  const layOut = (...mentionLists) => createLayout(tokens, mentionLists.flat());
+  const likelyNames = possible.names.filter(isLikelyName);
+  const datesAndStatuses = [...possible.dates, ...possible.statuses];
 
   const durations = selectDurations(
-    tokens,
-    possibleDurations,
-    createLayout(tokens, [
-      ...likelyNames,
-      ...freeDates,
-      ...possibleStatuses,
-      ...possibleDurations.filter(({ form }) => form === 'unit'),
-    ]),
-  );
-  const allDurations = durations.flatMap(listWithCorrected);
-  const isDuration = markTokens(tokens, allDurations);
-  const freeNames = possibleNames.filter(
-    ({ start, end }) => !isDuration.slice(start, end).includes(true),
-  );
-  const names = linkCorrections(
-    tokens,
-    selectNames(
-      tokens,
-      freeNames,
-      createLayout(tokens, [
-        ...allDurations,
-        ...freeDates.filter(
-          date =>
-            date.form === 'relative' ||
-            date.form === 'weekday' ||
-            date.isRecent,
-        ),
-        ...possibleStatuses,
-        ...freeNames.filter(name => name.strength === STRENGTH.whole),
-      ]),
+    possible.unnamedTokens,
+    possible.durations,
+    layOut(
+      likelyNames,
+      datesAndStatuses,
+      possible.durations.filter(({ form }) => form === 'unit'),
     ),
-    name => name.isNamed,
   );
-  const getSurroundings = createLayout(tokens, [
-    ...allDurations,
-    ...names.filter(name => name.isNamed || name.corrects),
-    ...freeDates,
-    ...possibleStatuses,
-  ]);
-  const dates = freeDates
-    .map(date => ({
-      ...date,
-      certainty: judgeDate(tokens, date, getSurroundings(date)),
-    }))
-    .filter(date => date.certainty);
-  const statuses = possibleStatuses.filter(status =>
-    isStatedStatus(tokens, status, getSurroundings(status)),
+  const spokenDurations = durations.flatMap(listWithCorrected);
+
+  function selectDatesAndStatuses(neighborNames) {
+    const layout = layOut(spokenDurations, neighborNames, datesAndStatuses);
+    return {
+      dates: selectDates(tokens, possible.dates, layout),
+      statuses: selectStatuses(tokens, possible.statuses, layout),
+    };
+  }
+
+  // Names and dates confirm each other, so dates are judged before the names and again after them.
+  const likely = selectDatesAndStatuses(likelyNames);
+  const otherFields = [...spokenDurations, ...likely.dates, ...likely.statuses];
+  const isOtherField = markRanges(tokens, otherFields);
+  const freeNames = possible.names.filter(name => !hasMark(isOtherField, name));
+  const names = selectNames(
+    tokens,
+    freeNames,
+    layOut(
+      otherFields,
+      freeNames.filter(name => name.strength === STRENGTH.whole),
+    ),
   );
+  const isName = markRanges(tokens, names);
+  const { dates, statuses } = selectDatesAndStatuses(
+    keepIfAny(
+      names.filter(name => name.isNamed),
+      name => name.isWhole || name.position.hasPreposition,
+    ).flatMap(listWithCorrected),
+  );
+  const isFree = mention => !hasMark(isName, mention);
   return {
     durations,
-    names: dropCorrected(names).map(name =>
-      name.corrects
-        ? {
-            ...name,
-            isNamed: true,
-            score: Math.max(name.score, name.corrects.score),
-          }
-        : name,
-    ),
-    dates: dropCorrected(linkCorrections(tokens, dates, () => true)),
-    statuses: dropCorrected(linkCorrections(tokens, statuses, () => true)),
+    names,
+    dates: applyCorrections(tokens, dates.filter(isFree)),
+    statuses: applyCorrections(tokens, statuses.filter(isFree)),
   };
 }

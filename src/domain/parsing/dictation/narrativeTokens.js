@@ -1,50 +1,31 @@
 /** Decides which tokens leave the narrative: the chosen fields and their connectors. */
+import range from 'lodash-es/range';
 import { skipPhrase, skipPhraseBackward } from '../phrases';
+import { getPreviousKey } from '../tokens';
 import {
+  CLAUSE_STARTERS,
   CONJUNCTIONS,
   GREETINGS,
-  SIGN_OFFS,
+  NARRATIVE_CONNECTOR_WORDS,
   NARRATIVE_LEAD_INS,
   NARRATIVE_OPENINGS,
+  SIGN_OFFS,
 } from '../wordLists/connectors';
+import { DETERMINERS, PREPOSITIONS } from '../wordLists/grammarWords';
 import { isConnector, skipPhrases } from './layout';
+import { listRuns, markMentions, markRanges } from './tokenRanges';
+import { isVerbForm } from './wordClasses';
 
-/** Returns the maximal ranges of tokens for which isMarked equals value. */
-export function listRuns(isMarked, value) {
-  const runs = [];
-  isMarked.forEach((mark, index) => {
-    if (mark !== value) {
-      return;
-    }
-    if (isMarked[index - 1] === value) {
-      runs[runs.length - 1].end = index + 1;
-    } else {
-      runs.push({ start: index, end: index + 1 });
-    }
-  });
-  return runs;
-}
-
-export function markMentions(tokens, mentions) {
-  const isMarked = tokens.map(() => false);
-  mentions.forEach(({ outerStart, outerEnd }) =>
-    isMarked.fill(true, outerStart, outerEnd),
-  );
-  return isMarked;
-}
-
-/** Skips clauses of connectors at the start of a run: "okay, so, …" or "… matter, …". */
+/** Skips the clauses of connectors at the start of a run, as in "okay, so, …". "File, serve and …" has none. */
 function skipOpeningClauses(tokens, { start, end }) {
   let clauseEnd = start;
   for (
     let index = start;
-    index < end && isConnector(tokens, index);
+    index < end - 1 && isConnector(tokens, index);
     index += 1
   ) {
-    // A lone verb, as in "file, serve and calendar", is part of the narrative.
     const isVerb =
-      index === start &&
-      /^(?:file|record|log|mark|work|post)$/.test(tokens[index].key);
+      index === start && NARRATIVE_CONNECTOR_WORDS.has(tokens[index].key);
     if (tokens[index + 1].followsPause && !isVerb) {
       clauseEnd = index + 1;
     }
@@ -52,72 +33,99 @@ function skipOpeningClauses(tokens, { start, end }) {
   return clauseEnd;
 }
 
-/** Skips clauses of connectors that lead into the field after a run: "…, and that should go". */
+/** Skips the clauses of connectors that lead into the field after a run, as in "…, and that should go". */
 function skipClosingClauses(tokens, { start, end }) {
+  const endsOnVerb =
+    tokens[end].followsPause && /^(?:file|record)$/.test(tokens[end - 1].key);
   let clauseStart = end;
   for (
     let index = end - 1;
     index > start && isConnector(tokens, index);
     index -= 1
   ) {
-    const isVerb =
-      tokens[end].followsPause && /^(?:file|record)$/.test(tokens[end - 1].key);
-    const startsClause =
-      tokens[index].followsPause ||
-      (/^(?:i|ive|id|im|lets|please|thats|okay|ok)$/.test(tokens[index].key) &&
-        index < end - 1);
-    if (startsClause && !isVerb) {
+    const { key, followsPause } = tokens[index];
+    if (followsPause || (CLAUSE_STARTERS.has(key) && index < end - 1)) {
       clauseStart = index;
     }
   }
-  return clauseStart;
+  return endsOnVerb ? end : clauseStart;
 }
 
-/** Returns the start of the narrative in its first run, after "for" in "2 hours for drafting". */
+/** Skips "for" in "2 hours for drafting". */
 function skipNarrativeLeadIn(tokens, start, hasProject) {
   const end = skipPhrase(tokens, start, NARRATIVE_LEAD_INS);
   const isOpening = skipPhrase(tokens, start, NARRATIVE_OPENINGS) > start;
   // Without a project, "on the Vandermeer matter" may be all that says whose work it was.
   const introducesName =
     !hasProject &&
-    /^(?:on|for)$/.test(tokens[start].key) &&
-    !/ing$/.test(tokens[end]?.key);
+    ['on', 'for'].includes(tokens[start].key) &&
+    !isVerbForm(tokens[end]?.key ?? '');
   return isOpening || introducesName ? start : end;
 }
 
-/** Returns, per token, whether it leaves the narrative along with mentions. */
-export function markRemovedTokens(tokens, mentions) {
-  const isRemoved = markMentions(tokens, mentions);
+/** Skips a final "thanks", but not that of "letter of thanks". */
+function skipSignOff(tokens, start) {
+  const signOffStart = skipPhraseBackward(
+    tokens,
+    tokens.length,
+    SIGN_OFFS,
+    start,
+  );
+  const previousKey = getPreviousKey(tokens, signOffStart);
+  return PREPOSITIONS.has(previousKey) || DETERMINERS.has(previousKey)
+    ? tokens.length
+    : signOffStart;
+}
+
+function trimRun(tokens, run, { isFirst, isLast, hasProject }) {
+  let start = skipOpeningClauses(tokens, run);
+  if (isFirst) {
+    const leadInEnd =
+      run.start > 0 ? skipNarrativeLeadIn(tokens, start, hasProject) : start;
+    start = skipPhrases(tokens, leadInEnd, GREETINGS);
+  }
+  if (run.end === tokens.length) {
+    return { start, end: skipSignOff(tokens, start) };
+  }
+  const end = skipClosingClauses(tokens, run);
+  return {
+    start,
+    end: isLast ? skipPhraseBackward(tokens, end, CONJUNCTIONS, start) : end,
+  };
+}
+
+/** Returns the runs of tokens between mentions that say something about the work. */
+function listNarrativeRuns(tokens, mentions) {
+  const runs = listRuns(markMentions(tokens, mentions), false);
+  const narrativeRuns = runs.filter(
+    ({ start, end }) =>
+      !range(start, end).every(index => isConnector(tokens, index)),
+  );
+  // A whole narrative can consist of connector words: "mark up", "file work".
+  return narrativeRuns.length > 0
+    ? narrativeRuns
+    : runs.filter(
+        ({ start, end }) =>
+          end === tokens.length &&
+          NARRATIVE_CONNECTOR_WORDS.has(tokens[start].key),
+      );
+}
+
+/** Returns, per token, whether it stays in the narrative when mentions leave it. */
+export function markNarrativeTokens(tokens, mentions) {
   if (mentions.length === 0) {
-    return isRemoved;
+    return tokens.map(() => true);
   }
   const hasProject = mentions.some(mention => mention.type === 'project');
-  const keptRuns = listRuns(isRemoved, false).filter(({ start, end }) =>
-    tokens
-      .slice(start, end)
-      .some((_, offset) => !isConnector(tokens, start + offset)),
+  const runs = listNarrativeRuns(tokens, mentions);
+  return markRanges(
+    tokens,
+    runs.map((run, index) =>
+      trimRun(tokens, run, {
+        isFirst: index === 0,
+        isLast: index === runs.length - 1,
+        hasProject,
+      }),
+    ),
   );
-  isRemoved.fill(true);
-  keptRuns.forEach((run, runIndex) => {
-    let start = skipOpeningClauses(tokens, run);
-    let end =
-      run.end < tokens.length ? skipClosingClauses(tokens, run) : run.end;
-    if (runIndex === 0 && run.start > 0) {
-      start = skipNarrativeLeadIn(tokens, start, hasProject);
-    }
-    if (runIndex === 0) {
-      start = skipPhrases(tokens, start, GREETINGS);
-    }
-    if (
-      end === tokens.length &&
-      !/^(?:of|with|a|say|to)$/.test(tokens[end - 2]?.key)
-    ) {
-      end = skipPhraseBackward(tokens, end, SIGN_OFFS, start);
-    }
-    if (runIndex === keptRuns.length - 1 && run.end < tokens.length) {
-      end = skipPhraseBackward(tokens, end, CONJUNCTIONS, start);
-    }
-    isRemoved.fill(false, start, end);
-  });
-  return isRemoved;
 }

@@ -8,6 +8,7 @@ import {
   ORDINAL_WORDS,
   ZERO_WORDS,
 } from '../wordLists/numberWords';
+import { HOUR_UNITS } from '../wordLists/timeWords';
 
 const DECIMAL_POINTS = ['point', 'dot'];
 
@@ -105,7 +106,7 @@ export function readFraction(tokens, index) {
 }
 
 /** Reads the digits after "point". A second spoken digit counts only in a usual fraction: "point five two calls" is 0.5. */
-function readDecimalDigits(tokens, index, isUnit) {
+function readDecimalDigits(tokens, index) {
   const key = getNextKey(tokens, index);
   if (isDigits(key) && key.length === 2) {
     return { value: Number(`0.${key}`), end: index + 1 };
@@ -126,17 +127,17 @@ function readDecimalDigits(tokens, index, isUnit) {
     second?.value < 10 &&
     (hundredths < 10 ||
       hundredths % 25 === 0 ||
-      isUnit(getNextKey(tokens, second.end)));
+      HOUR_UNITS.has(getNextKey(tokens, second.end)));
   return hasSecondDigit
     ? { value: hundredths / 100, end: second.end }
     : { ...first, value: first.value / 10 };
 }
 
 /** Reads "point five", "one point two" or "zero point 25". */
-export function readSpokenDecimal(tokens, index, isUnit) {
+export function readSpokenDecimal(tokens, index) {
   const { key } = tokens[index];
   if (DECIMAL_POINTS.includes(key)) {
-    const digits = readDecimalDigits(tokens, index + 1, isUnit);
+    const digits = readDecimalDigits(tokens, index + 1);
     // In "one open point one point two" the number starts at the next token.
     return digits &&
       !['point', 'tenths', 'minutes'].includes(getNextKey(tokens, digits.end))
@@ -149,7 +150,7 @@ export function readSpokenDecimal(tokens, index, isUnit) {
   if (!whole || !DECIMAL_POINTS.includes(getNextKey(tokens, whole.end))) {
     return null;
   }
-  const digits = readDecimalDigits(tokens, whole.end + 1, isUnit);
+  const digits = readDecimalDigits(tokens, whole.end + 1);
   // A recognizer writes one number in one style, so "claim 4 point three" is two numbers.
   const isMixedStyle =
     isDigits(key) && whole.value > 0 && !isDigits(tokens[whole.end + 1]?.key);

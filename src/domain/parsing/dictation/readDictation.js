@@ -1,3 +1,4 @@
+import last from 'lodash-es/last';
 import { tokenize } from '../tokens';
 import { findFields } from './findFields';
 import { removeHesitations } from './hesitations';
@@ -9,50 +10,50 @@ import {
 } from './splitEntries';
 import { mergeTriggerTokens } from './spokenTriggers';
 
-/** Returns `{ tokens, fields, followsOn }` per entry; followsOn is true when no "next entry" precedes it. */
-function listEntries(tokens, context) {
+// How many brackets, quotes and signs can touch the first or last word of an entry.
+const MAX_SIGN_COUNT = 4;
+
+/** Returns `{ tokens, fields, isContinuation }` per entry; a continuation follows another without "next entry". */
+function listEntryParts(tokens, context) {
   return splitTokens(tokens, findStatedSeparators(tokens)).flatMap(
     partTokens => {
       const fields = findFields(partTokens, context);
       const separators = findImpliedSeparators(partTokens, fields);
       return separators.length === 0
-        ? [{ tokens: partTokens, fields }]
+        ? [{ tokens: partTokens, fields, isContinuation: false }]
         : splitTokens(partTokens, separators).map((entryTokens, index) => ({
             tokens: entryTokens,
             fields: findFields(entryTokens, context),
-            followsOn: index > 0,
+            isContinuation: index > 0,
           }));
     },
   );
 }
 
-/** Returns the characters of tokens, with the brackets, quotes and signs that touch them. */
+/** Returns the characters of tokens, with the signs that touch them and any text before the first token or after the last. */
 function getSourceRange(transcript, tokens, allTokens) {
-  const [firstToken] = tokens;
-  const lastToken = tokens[tokens.length - 1];
-  const opening =
-    firstToken === allTokens[0]
-      ? firstToken.gap
-      : /[("“'‘[$£€§]*$/.exec(firstToken.gap.slice(-4))[0];
-  const isLast = lastToken === allTokens[allTokens.length - 1];
-  const closing = transcript.slice(
-    lastToken.end,
-    isLast ? undefined : lastToken.end + 4,
+  const { start, gap } = tokens[0];
+  const { end } = last(tokens);
+  const [opening] = /(?:;\s?)?[("“'‘[$£€§]*$/.exec(gap.slice(-MAX_SIGN_COUNT));
+  const [closing] = /^[)"”'’\]%.!?]*/.exec(
+    transcript.slice(end, end + MAX_SIGN_COUNT),
   );
   return {
-    start: firstToken.start - opening.length,
+    start: tokens[0] === allTokens[0] ? 0 : start - opening.length,
     end:
-      lastToken.end +
-      (isLast ? closing : /^[)"”'’\]%.!?]*/.exec(closing)[0]).length,
+      last(tokens) === last(allTokens)
+        ? transcript.length
+        : end + closing.length,
   };
 }
 
 /** "…, then another 20 minutes drafting the reply" continues the previous entry's project. */
-function inheritProject(entry, previousEntry) {
-  const { candidates, clientId, unmatchedName } = entry.projectMatch;
-  const namesNothing =
-    candidates.length === 0 && !clientId && !unmatchedName && !entry.hasName;
-  return namesNothing && previousEntry.projectMatch.project
+function inheritProject(entry, part, previousEntry) {
+  const isUnnamed =
+    !entry.projectMatch.unmatchedName &&
+    !entry.projectMatch.project &&
+    !part.fields.names.some(name => name.isNamed);
+  return part.isContinuation && isUnnamed && previousEntry.projectMatch.project
     ? {
         ...entry,
         projectMatch: { ...previousEntry.projectMatch, unmatchedName: null },
@@ -61,7 +62,7 @@ function inheritProject(entry, previousEntry) {
     : entry;
 }
 
-/** Reads the entries of a dictation, each as the input of createDraft. */
+/** Reads the entries of a dictation, each as the input of createDraft. There is at least one. */
 export function readDictation(transcript, context) {
   const { today, triggerWordsByKey } = context;
   const { tokens, hesitationRanges } = removeHesitations(
@@ -69,29 +70,19 @@ export function readDictation(transcript, context) {
   );
   const entries = [];
   let leadingDate = today;
-  for (const part of listEntries(tokens, context)) {
+  for (const part of listEntryParts(tokens, context)) {
     const entry = readSpokenEntry(
       { ...part, sourceRange: getSourceRange(transcript, part.tokens, tokens) },
       { transcript, hesitationRanges, triggerWordsByKey },
     );
     leadingDate = entry.isDateLeading ? entry.date : leadingDate;
     entries.push({
-      ...(part.followsOn
-        ? inheritProject(
-            { ...entry, hasName: part.fields.names.some(name => name.isNamed) },
-            entries[entries.length - 1],
-          )
-        : entry),
+      ...inheritProject(entry, part, last(entries)),
       date: entry.date ?? leadingDate,
     });
   }
+  const sourceRange = { start: 0, end: transcript.length };
   return entries.length > 0
     ? entries
-    : [
-        {
-          narrative: '',
-          date: today,
-          sourceRange: { start: 0, end: transcript.length },
-        },
-      ];
+    : [{ narrative: '', date: today, sourceRange }];
 }

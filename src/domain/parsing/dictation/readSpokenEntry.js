@@ -1,156 +1,132 @@
 import last from 'lodash-es/last';
 import maxBy from 'lodash-es/maxBy';
 import sortBy from 'lodash-es/sortBy';
-import uniqBy from 'lodash-es/uniqBy';
+import sortedIndexBy from 'lodash-es/sortedIndexBy';
+import uniq from 'lodash-es/uniq';
 import { rewriteText } from '../rewriteText';
 import { getCharacterRange } from '../tokens';
-import { chooseProject } from './chooseProject';
 import { listWithCorrected } from './corrections';
-import { CERTAIN_DURATION_SCORE } from './durations';
-import { isWeakName } from './nameCandidates';
-import { listRuns, markMentions, markRemovedTokens } from './narrativeTokens';
-import { readTriggerWord } from './spokenTriggers';
-import { findUnknownName } from './unknownName';
+import { CERTAIN_DURATION_SCORE } from './durations/scoreDuration';
+import { markNarrativeTokens } from './narrativeTokens';
+import { chooseProject } from './projects/chooseProject';
+import { findOpeningTrigger } from './spokenTriggers';
+import { listRuns } from './tokenRanges';
 
-/** A recognizer writes "semicolon tc" as "; TC". Inside a narrative, that is only punctuation. */
-function findOpeningTrigger(tokens, isRemoved, triggerWordsByKey) {
-  const start = isRemoved.indexOf(false);
-  const semicolonOffset = tokens[start]?.gap.lastIndexOf(';') ?? -1;
-  const match =
-    semicolonOffset >= 0 &&
-    !tokens[start].triggerWord &&
-    readTriggerWord(tokens, start, triggerWordsByKey);
-  return match
-    ? [
-        {
-          start:
-            tokens[start].start - tokens[start].gap.length + semicolonOffset,
-          end: tokens[match.end - 1].end,
-          triggerWord: match.triggerWord,
-        },
-      ]
-    : [];
+const NEAR_TIE_SCORE = 1;
+
+function chooseDuration(durations) {
+  const duration = maxBy(durations, 'score');
+  const hasRival = durations.some(
+    other =>
+      other !== duration && other.score >= duration.score - NEAR_TIE_SCORE,
+  );
+  const isUncertain =
+    hasRival ||
+    duration?.isEstimate ||
+    duration?.score < CERTAIN_DURATION_SCORE;
+  return { duration, hasRival, isUncertain };
+}
+
+/** Returns the sorted ranges that start inside outerRange. */
+function sliceRanges(ranges, outerRange) {
+  return ranges.slice(
+    sortedIndexBy(ranges, outerRange, 'start'),
+    sortedIndexBy(ranges, { start: outerRange.end }, 'start'),
+  );
 }
 
 function createNarrative(transcript, sourceRange, edits) {
-  const localEdits = sortBy(edits, 'start')
-    .filter(
-      ({ start, end }) => start >= sourceRange.start && end <= sourceRange.end,
-    )
-    .map(({ start, end, triggerWord }) => ({
+  const localEdits = sortBy(edits, 'start').map(
+    ({ start, end, triggerWord }) => ({
       start: start - sourceRange.start,
       end: end - sourceRange.start,
       replacement: triggerWord?.expansion,
-    }));
+    }),
+  );
   return rewriteText(
     transcript.slice(sourceRange.start, sourceRange.end),
     localEdits,
   );
 }
 
-/** In "case administration, point three" the words that resemble a name are all the narrative there is. */
-function isWholeNarrative(tokens, name, otherMentions) {
-  return (
-    isWeakName(name) &&
-    !name.position.hasPreposition &&
-    !name.position.isAnnounced &&
-    !markRemovedTokens(tokens, [name, ...otherMentions]).includes(false)
-  );
-}
-
-function listWarnings(tokens, rivalDurations, billableMentions) {
+function listWarnings(tokens, hasRivalDuration, billableValues) {
+  const unknownWords = uniq(tokens.map(token => token.unknownTriggerWord));
   return [
-    ...(rivalDurations.length > 0 ? [{ code: 'conflictingDurations' }] : []),
-    ...(uniqBy(billableMentions, 'billable').length > 1
-      ? [{ code: 'conflictingBillable' }]
-      : []),
-    ...uniqBy(
-      tokens.filter(token => token.unknownTriggerWord),
-      'unknownTriggerWord',
-    ).map(token => ({
-      code: 'unknownTriggerWord',
-      word: token.unknownTriggerWord,
-    })),
-  ];
+    hasRivalDuration && { code: 'conflictingDurations' },
+    uniq(billableValues).length > 1 && { code: 'conflictingBillable' },
+    ...unknownWords.map(word => word && { code: 'unknownTriggerWord', word }),
+  ].filter(Boolean);
 }
 
-/** Chooses among the fields of one entry and returns the input of createDraft; date is null when none was said. */
+/**
+ * Chooses among the fields of one entry.
+ * @returns The input of createDraft, with a null date when none was said, and isDateLeading.
+ */
 export function readSpokenEntry(
   { tokens, fields, sourceRange },
   { transcript, hesitationRanges, triggerWordsByKey },
 ) {
-  const duration = maxBy(fields.durations, 'score');
-  const rivalDurations = fields.durations.filter(
-    other => other !== duration && other.score >= duration.score - 1,
-  );
-  const date =
-    fields.dates.find(({ certainty }) => certainty === 'certain') ??
-    fields.dates[0];
-  const otherMentions = [duration, date, ...fields.statuses]
-    .filter(Boolean)
-    .flatMap(listWithCorrected);
-  const { projectMatch, usedNames, isUncertain, unknownName } = chooseProject(
-    fields.names.filter(name => !isWholeNarrative(tokens, name, otherMentions)),
-    names =>
-      findUnknownName(
-        tokens,
-        markMentions(tokens, [
-          ...otherMentions.filter(mention => mention.certainty !== 'uncertain'),
-          ...names.filter(name => name.isNamed),
-        ]),
-      ),
-  );
-  const removedNames = usedNames
-    .filter(name => name.isNamed)
-    .flatMap(listWithCorrected);
-  const isRemoved = markRemovedTokens(tokens, [
-    ...otherMentions,
-    ...removedNames,
-  ]);
-  const triggerSpans = [
-    ...findOpeningTrigger(tokens, isRemoved, triggerWordsByKey),
-    ...tokens.filter(token => token.triggerWord),
-  ];
-  const billableMentions = [duration, ...fields.statuses].filter(
-    mention => mention?.billable !== undefined,
-  );
   const toCharacterRange = range => getCharacterRange(tokens, range);
-  const unknownRange = unknownName && toCharacterRange(unknownName);
+  const durationChoice = chooseDuration(fields.durations);
+  const { duration } = durationChoice;
+  const date =
+    fields.dates.find(({ isCertain }) => isCertain) ?? fields.dates[0];
+  const otherMentions = [duration, date, ...fields.statuses].filter(Boolean);
+  const projectChoice = chooseProject(
+    tokens,
+    fields.names,
+    otherMentions.flatMap(listWithCorrected),
+  );
+  const { usedNames, unmatchedRange } = projectChoice;
+
+  const isNarrative = markNarrativeTokens(
+    tokens,
+    [...otherMentions, ...usedNames.filter(name => name.isNamed)].flatMap(
+      listWithCorrected,
+    ),
+  );
+  const triggerSpans = [
+    findOpeningTrigger(tokens, isNarrative.indexOf(true), triggerWordsByKey),
+    ...tokens,
+  ].filter(span => span?.triggerWord);
+  const billableValues = otherMentions
+    .map(mention => mention.billable)
+    .filter(billable => billable !== undefined);
+  const unmatchedCharacters =
+    unmatchedRange && toCharacterRange(unmatchedRange);
 
   return {
     narrative: createNarrative(transcript, sourceRange, [
-      ...listRuns(isRemoved, true).map(toCharacterRange),
-      ...hesitationRanges,
+      ...listRuns(isNarrative, false).map(toCharacterRange),
+      ...sliceRanges(hesitationRanges, sourceRange),
       ...triggerSpans,
     ]),
     date: date?.date ?? null,
     isDateLeading:
-      date !== undefined && !isRemoved.slice(0, date.start).includes(false),
+      date !== undefined && !isNarrative.slice(0, date.start).includes(true),
     sourceRange,
     projectMatch: {
-      ...projectMatch,
-      unmatchedName: unknownRange
-        ? transcript.slice(unknownRange.start, unknownRange.end)
+      ...projectChoice.projectMatch,
+      unmatchedName: unmatchedCharacters
+        ? transcript.slice(unmatchedCharacters.start, unmatchedCharacters.end)
         : null,
     },
     minutes: duration?.minutes,
-    explicitBillable: last(billableMentions)?.billable,
+    explicitBillable: last(billableValues),
     startsTimer: fields.statuses.some(status => status.type === 'timer'),
     triggerSpans,
     spans: [
-      ...[duration, date, ...fields.statuses, ...usedNames]
-        .filter(Boolean)
-        .map(mention => ({ type: mention.type, ...toCharacterRange(mention) })),
+      ...[...otherMentions, ...usedNames].map(mention => ({
+        type: mention.type,
+        ...toCharacterRange(mention),
+      })),
       ...triggerSpans.map(span => ({ ...span, type: 'trigger' })),
     ],
     uncertainFields: [
-      isUncertain && 'project',
-      (duration?.score < CERTAIN_DURATION_SCORE ||
-        duration?.isEstimate ||
-        rivalDurations.length > 0) &&
-        'duration',
-      date?.certainty === 'uncertain' && 'date',
+      projectChoice.isUncertain && 'project',
+      durationChoice.isUncertain && 'duration',
+      date && !date.isCertain && 'date',
     ].filter(Boolean),
-    warnings: listWarnings(tokens, rivalDurations, billableMentions),
+    warnings: listWarnings(tokens, durationChoice.hasRival, billableValues),
   };
 }

@@ -3,10 +3,10 @@ import { findPhrases, skipPhrase } from '../phrases';
 import { ENTRY_SEPARATORS, SEQUENCE_MARKERS } from '../wordLists/connectors';
 import { DETERMINERS, PREPOSITIONS } from '../wordLists/grammarWords';
 import { listWithCorrected } from './corrections';
-import { CERTAIN_DURATION_SCORE } from './durations';
+import { CERTAIN_DURATION_SCORE } from './durations/scoreDuration';
 import { isConnector } from './layout';
-import { STRENGTH } from './nameCandidates';
-import { markMentions } from './narrativeTokens';
+import { STRENGTH } from './projects/nameCandidates';
+import { markMentions } from './tokenRanges';
 
 /** Splits tokens at each separator, which belongs to neither side. */
 export function splitTokens(tokens, separators) {

@@ -6,7 +6,7 @@ import { TRIGGER_PREFIXES } from '../wordLists/grammarWords';
 const MAX_SPELLED_TOKEN_COUNT = 8;
 
 /** Reads the longest trigger word at start, whole or spelled out ("T C"). */
-export function readTriggerWord(tokens, start, triggerWordsByKey) {
+function readTriggerWord(tokens, start, triggerWordsByKey) {
   const maxEnd = Math.min(tokens.length, start + MAX_SPELLED_TOKEN_COUNT);
   let match = null;
   let word = '';
@@ -62,4 +62,24 @@ export function mergeTriggerTokens(transcript, tokens, triggerWordsByKey) {
     index = match?.end ?? index + 1;
   }
   return mergedTokens;
+}
+
+/**
+ * A recognizer also writes "semicolon tc" as "; TC". That counts only at
+ * narrativeStart, because inside a narrative a semicolon is punctuation.
+ * @returns {{ start, end, triggerWord } | null} Character offsets.
+ */
+export function findOpeningTrigger(tokens, narrativeStart, triggerWordsByKey) {
+  const token = tokens[narrativeStart];
+  const match =
+    token?.gap.includes(';') &&
+    !token.triggerWord &&
+    readTriggerWord(tokens, narrativeStart, triggerWordsByKey);
+  return match
+    ? {
+        start: token.start - token.gap.length + token.gap.lastIndexOf(';'),
+        end: tokens[match.end - 1].end,
+        triggerWord: match.triggerWord,
+      }
+    : null;
 }

@@ -1,86 +1,96 @@
 /** Spoken billable status and "start a timer". */
-import { findPhrases, skipPhraseBackward } from '../phrases';
-import { getPreviousKey } from '../tokens';
+import { skipPhrase, skipPhraseBackward } from '../phrases';
+import { getNextKey, getPreviousKey } from '../tokens';
 import { BILLABLE_LEAD_INS, POLITE_LEAD_INS } from '../wordLists/connectors';
 import {
-  AMBIGUOUS_NON_BILLABLE_PHRASES,
   BILLABLE_PHRASES,
   BILLING_COMMANDS,
   NON_BILLABLE_PHRASES,
+  PRO_BONO_PHRASES,
+  STANDALONE_NON_BILLABLE_PHRASES,
   TIMER_PHRASES,
+  WORDS_AFTER_NARRATIVE_STATUS,
   WORDS_BEFORE_NARRATIVE_STATUS,
 } from '../wordLists/statusPhrases';
 import { skipLeadIn } from './layout';
+import { scanTokens } from './tokenRanges';
 import { isNarrativeOpener } from './wordClasses';
 
-// "Non-billable" is read before "billable", which is part of it.
 const STATUSES = [
   [NON_BILLABLE_PHRASES, { type: 'billable', billable: false }],
   [BILLABLE_PHRASES, { type: 'billable', billable: true }],
   [
-    AMBIGUOUS_NON_BILLABLE_PHRASES,
-    { type: 'billable', billable: false, isAmbiguous: true },
+    STANDALONE_NON_BILLABLE_PHRASES,
+    { type: 'billable', billable: false, mustStandAlone: true },
+  ],
+  [
+    PRO_BONO_PHRASES,
+    { type: 'billable', billable: false, mustEndPhrase: true },
   ],
   [BILLING_COMMANDS, { type: 'billable', billable: true, isCommand: true }],
   [TIMER_PHRASES, { type: 'timer' }],
 ];
 
-/** Finds every status phrase outside the tokens for which isReserved is true. */
-export function findStatuses(tokens, isReserved) {
-  const isTaken = [...isReserved];
-  const mentions = [];
+function readStatus(tokens, start) {
   for (const [phrases, status] of STATUSES) {
-    for (const { start, end } of findPhrases(tokens, phrases)) {
-      const isAssignment =
-        status.isCommand && end < tokens.length && !tokens[end].followsPause;
-      if (!isTaken[start] && !isAssignment) {
-        isTaken.fill(true, start, end);
-        const leadInStart = skipLeadIn(tokens, start, BILLABLE_LEAD_INS);
-        mentions.push({
-          ...status,
-          start,
-          end,
-          outerStart: skipPhraseBackward(tokens, leadInStart, POLITE_LEAD_INS),
-          outerEnd: end,
-          hasLeadIn: leadInStart < start,
-        });
-      }
+    const end = skipPhrase(tokens, start, phrases);
+    // "Bill it to Harbor" only assigns the entry.
+    const isAssignment =
+      status.isCommand && getNextKey(tokens, end) !== undefined;
+    if (end > start && !isAssignment && !tokens[start].isJoined) {
+      const leadInStart = skipLeadIn(tokens, start, BILLABLE_LEAD_INS);
+      return {
+        ...status,
+        start,
+        end,
+        outerStart: skipPhraseBackward(tokens, leadInStart, POLITE_LEAD_INS),
+        outerEnd: end,
+        hasLeadIn: leadInStart < start,
+      };
     }
   }
-  return mentions;
+  return null;
 }
 
-/** Returns whether mention is an instruction, as opposed to "the no charge clause". */
-export function isStatedStatus(tokens, mention, surroundings) {
+export function findStatuses(tokens) {
+  return scanTokens(tokens, start => readStatus(tokens, start));
+}
+
+/** "Billable and non-billable" is a topic; "and don't bill it" is a clause of its own. */
+function isInSentence(tokens, { outerStart, end, isCommand }) {
+  const previousKey = getPreviousKey(tokens, outerStart);
+  const isClause = isCommand || end - outerStart > 2;
+  return previousKey === 'and'
+    ? !isClause
+    : WORDS_BEFORE_NARRATIVE_STATUS.has(previousKey);
+}
+
+function isInstruction(tokens, mention, surroundings) {
   const { before, after, followsPause, precedesPause } = surroundings;
   const startsPhrase = before !== null || followsPause || mention.hasLeadIn;
   const endsPhrase = after !== null || precedesPause;
   if (mention.type === 'timer') {
     return before !== null || (followsPause && endsPhrase);
   }
-  if (
-    mention.isAmbiguous &&
-    (startsPhrase || tokens[mention.start].key !== 'pro')
-  ) {
-    return (
-      (before !== null || mention.hasLeadIn || after !== null) &&
-      startsPhrase &&
-      endsPhrase
-    );
+  if (mention.mustEndPhrase && !endsPhrase) {
+    return false;
+  }
+  if (mention.mustStandAlone) {
+    return startsPhrase && endsPhrase && (before !== null || after !== null);
   }
   if (before) {
-    return !/^(?:hours?|rates?|clause)$/.test(
-      endsPhrase ? '' : tokens[mention.end].key,
+    return (
+      endsPhrase || !WORDS_AFTER_NARRATIVE_STATUS.has(tokens[mention.end].key)
     );
   }
-  const previousKey = getPreviousKey(tokens, mention.outerStart);
-  const isInSentence =
-    WORDS_BEFORE_NARRATIVE_STATUS.has(previousKey) &&
-    !(
-      previousKey === 'and' &&
-      (mention.isCommand || mention.end - mention.outerStart > 2)
-    );
   return startsPhrase
     ? endsPhrase || isNarrativeOpener(tokens[mention.end])
-    : after !== null && !isInSentence;
+    : after !== null && !isInSentence(tokens, mention);
+}
+
+/** Keeps the instructions, as opposed to "the no charge clause". */
+export function selectStatuses(tokens, mentions, getSurroundings) {
+  return mentions.filter(mention =>
+    isInstruction(tokens, mention, getSurroundings(mention)),
+  );
 }

@@ -1,13 +1,8 @@
 import { isWholeWords } from '../tokens';
 import { LINK_WORDS } from '../wordLists/nameWords';
+import { appendToMap } from './appendToMap';
 import { getWordKey, listReadings } from './nameKeys';
-import {
-  MIN_SIMILARITY,
-  appendToMap,
-  getSoundKey,
-  scoreSimilarity,
-  shortlistWords,
-} from './similarWords';
+import { lookUpByNeighbors, lookUpWord } from './wordLookup';
 
 /**
  * @typedef {object} LabelMatch tokens[start, end) say some or all words of label, in order.
@@ -20,48 +15,8 @@ import {
  * @property {number} similarity The mean over the matched words; 1 is exact.
  */
 
-// Any two short words sound like some name, so joined words must also be spelled like it.
-const MIN_JOINED_SIMILARITY = 0.75;
-// Below this, words that sound different are different names: "O'Connor" and "O'Connell".
-const MIN_MISSPELLED_SIMILARITY = 0.7;
-// More labels than this share only common words, which confirm nothing.
-const MAX_NEIGHBOR_LABEL_COUNT = 8;
-const MIN_NEIGHBOR_WORD_LENGTH = 5;
-
-/** "Call away" is "Calloway", but "conversion I" is not a misheard "conversion". */
-function isSimilarWhenJoined(partKeys, word, similarity) {
-  const sound = getSoundKey(word);
-  return (
-    similarity >= MIN_JOINED_SIMILARITY &&
-    [partKeys.slice(1), partKeys.slice(0, -1)].every(
-      keys => getSoundKey(keys.join('')) !== sound,
-    )
-  );
-}
-
-/** Returns `{ word, similarity }` for each indexed word that key may stand for. */
-function lookUpWord(nameIndex, key, partKeys) {
-  const tokenCount = partKeys.length;
-  const words = nameIndex.postingsByWord.has(key)
-    ? [{ word: key, similarity: 1 }]
-    : [];
-  if (LINK_WORDS.has(key) || tokenCount > 3) {
-    return words;
-  }
-  shortlistWords(nameIndex.similarityIndex, key, {
-    isSoundOnly: tokenCount > 1,
-  }).forEach((soundsSame, word) => {
-    const similarity = scoreSimilarity(key, word, soundsSame);
-    const isSimilar =
-      tokenCount > 1
-        ? isSimilarWhenJoined(partKeys, word, similarity)
-        : soundsSame || similarity >= MIN_MISSPELLED_SIMILARITY;
-    if (isSimilar) {
-      words.push({ word, similarity });
-    }
-  });
-  return words;
-}
+// A speaker may replace a link inside a name: "Smith against Jones".
+const SPOKEN_LINKS = ['and', 'v', 'against', 'of'];
 
 function extendMatch(previous, { label, wordStart, wordEnd }, hit) {
   const previousCount = previous?.wordCount ?? 0;
@@ -103,7 +58,7 @@ function findPreviousMatch(matchesByEnd, tokens, wordKeys, start, posting) {
   const beforeLink = matchesByEnd[start - 1]?.get(label);
   const isLinked =
     beforeLink?.wordEnd <= wordStart &&
-    ['and', 'v', 'against', 'of'].includes(wordKeys[start - 1]) &&
+    SPOKEN_LINKS.includes(wordKeys[start - 1]) &&
     !label.isSignificant[wordStart - 1] &&
     !tokens[start].followsPause;
   return isLinked ? beforeLink : undefined;
@@ -115,41 +70,6 @@ function isBetterMatch(match, other) {
     match.wordCount > other.wordCount ||
     (match.wordCount === other.wordCount && match.similarity > other.similarity)
   );
-}
-
-/**
- * Returns the words that the token at index resembles among those that stand next to a
- * neighboring token's word in a label. A neighbor that was heard right makes a shortlist
- * unnecessary, as in "condo conversation" and "Everhart workout".
- */
-function lookUpByNeighbors(nameIndex, wordKeys, index) {
-  const key = wordKeys[index];
-  if (key.length < MIN_NEIGHBOR_WORD_LENGTH) {
-    return [];
-  }
-  const listPostings = neighborKey => {
-    const postings = nameIndex.postingsByWord.get(neighborKey) ?? [];
-    return postings.length > MAX_NEIGHBOR_LABEL_COUNT ||
-      LINK_WORDS.has(neighborKey)
-      ? []
-      : postings;
-  };
-  const score = word => ({
-    word,
-    similarity:
-      word !== key && word?.[0] === key[0]
-        ? scoreSimilarity(key, word, false)
-        : 0,
-  });
-  return [
-    ...listPostings(wordKeys[index - 1])
-      .map(({ label, wordEnd }) => score(label.words[wordEnd]))
-      .filter(({ similarity }) => similarity >= MIN_SIMILARITY),
-    // The first word is usually the one that tells two names apart.
-    ...listPostings(wordKeys[index + 1])
-      .map(({ label, wordStart }) => score(label.words[wordStart - 1]))
-      .filter(({ similarity }) => similarity >= MIN_MISSPELLED_SIMILARITY),
-  ];
 }
 
 /** For each token index, returns the best match of each label that ends there. */

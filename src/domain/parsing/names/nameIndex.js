@@ -5,8 +5,9 @@ import {
   GENERIC_NAME_WORDS,
   LINK_WORDS,
 } from '../wordLists/nameWords';
+import { appendToMap } from './appendToMap';
 import { getExactKey, getQualifiedName, getWordKey } from './nameKeys';
-import { appendToMap, createSimilarityIndex } from './similarWords';
+import { createSimilarityIndex } from './similarWords';
 
 /**
  * @typedef {object} Label One way to refer to projects. Projects with the same name share a label.

@@ -3,7 +3,7 @@
  * "fund three" and "Fund 3" equal, and also "red line" and "Redline".
  */
 import { getNameKey } from '../../text/normalizeText';
-import { tokenize } from '../tokens';
+
 import { NAME_SPELLINGS, NUMBER_SEPARATORS } from '../wordLists/nameWords';
 import {
   NUMBER_WORDS,
@@ -28,11 +28,6 @@ export function getWordKey({ key }) {
   return /\d/.test(key)
     ? key.replace(/\D/g, '')
     : (NAME_SPELLINGS.get(key) ?? key);
-}
-
-/** Returns the key of a name without its spaces and punctuation. */
-export function getCompactKey(name) {
-  return tokenize(name).map(getWordKey).join('');
 }
 
 /** Returns the text that names one project even when another client has a project of that name. */

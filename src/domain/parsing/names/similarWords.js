@@ -3,10 +3,12 @@
  * make a shortlist (same sound or similar spelling), and Fuse scores only that.
  */
 import Fuse from 'fuse.js';
+import { appendToMap } from './appendToMap';
 
 export const MIN_SIMILARITY = 0.6;
 
 const MIN_WORD_LENGTH = 3;
+const MAX_WORD_LENGTH = 32;
 const MIN_MISSPELLED_LENGTH = 4;
 const PREFIX_LENGTH = 5;
 // Homophones can share few letters ("writes", "rights").
@@ -64,17 +66,12 @@ function listSpellingKeys(word) {
   return keys;
 }
 
-function isSpeakable(word) {
-  return word.length >= MIN_WORD_LENGTH && !/\d/.test(word);
-}
-
-export function appendToMap(listsByKey, key, value) {
-  const list = listsByKey.get(key);
-  if (list) {
-    list.push(value);
-  } else {
-    listsByKey.set(key, [value]);
-  }
+export function isSpeakable(word) {
+  return (
+    word.length >= MIN_WORD_LENGTH &&
+    word.length <= MAX_WORD_LENGTH &&
+    !/\d/.test(word)
+  );
 }
 
 export function createSimilarityIndex(words) {

@@ -3,7 +3,7 @@ import { foldText } from '../../text/normalizeText';
 import { isPrefixPosition } from '../../triggerWords/findTriggerWords';
 import { REFERENCE_NOUNS } from '../wordLists/grammarWords';
 
-const TAG_PATTERN = /#([.,]?[a-z\d]+(?:[.,:-][a-z\d]+)*)/gi;
+const TAG_PATTERN = /#([.,]?[\p{L}\d]+(?:[.,:-][\p{L}\d]+)*)/gu;
 const REFERENCE_NOUN_WINDOW = 20;
 
 const WORD_TAGS = new Map([

@@ -9,6 +9,7 @@ import { tokenize } from '../tokens';
 
 // A client's name and a project's name, with quotes and a separator.
 const MAX_TAG_LENGTH = 2 * LIMITS.nameLength + 4;
+const MAX_CLOSING_QUOTE_COUNT = 8;
 const DOUBLE_QUOTES = '"“”';
 const SINGLE_QUOTES = "'‘’";
 
@@ -100,7 +101,9 @@ function readQuotedName(text, quotes, nameIndex) {
     }
   }
   // A name can contain quotes, so any closing quote may be the one that ends it.
-  for (const { name, length } of [...quotedNames].reverse()) {
+  for (const { name, length } of quotedNames
+    .slice(0, MAX_CLOSING_QUOTE_COUNT)
+    .reverse()) {
     const projects = nameIndex.projectsByExactKey.get(getExactKey(name));
     if (projects) {
       return { length, projectMatch: createMatch(projects) };

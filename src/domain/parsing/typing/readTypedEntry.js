@@ -3,7 +3,7 @@ import sortBy from 'lodash-es/sortBy';
 import uniqBy from 'lodash-es/uniqBy';
 import {
   findTriggerWords,
-  isInsideSpans,
+  keepOutsideSpans,
 } from '../../triggerWords/findTriggerWords';
 import { rewriteText } from '../rewriteText';
 import { findHashTags } from './hashTags';
@@ -30,14 +30,13 @@ export function readTypedEntry(
   text,
   { today, expandedSpans, nameIndex, triggerWordsByKey },
 ) {
-  const projectTags = findProjectTags(text, nameIndex).filter(
-    tag => !isInsideSpans(expandedSpans, tag.start),
+  const projectTags = keepOutsideSpans(
+    findProjectTags(text, nameIndex),
+    expandedSpans,
   );
   const { projectTag, usedTags } = chooseProjectTags(projectTags);
   const reservedSpans = [...expandedSpans, ...usedTags];
-  const hashTags = findHashTags(text).filter(
-    tag => !isInsideSpans(reservedSpans, tag.start),
-  );
+  const hashTags = keepOutsideSpans(findHashTags(text), reservedSpans);
   const durationTags = hashTags.filter(tag => tag.type === 'duration');
   const billableTags = hashTags.filter(tag => tag.type === 'billable');
   const words = findTriggerWords(text, reservedSpans, triggerWordsByKey);

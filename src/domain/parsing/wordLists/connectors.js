@@ -36,6 +36,16 @@ export const CONNECTOR_WORDS = createWordSet(`
   basically again there here
 `);
 
+/** Connector words with which a narrative can also start. */
+export const NARRATIVE_CONNECTOR_WORDS = createWordSet(
+  'file record log mark work post time client case',
+);
+
+/** These start a clause even when the recognizer writes no comma before them. */
+export const CLAUSE_STARTERS = createWordSet(
+  'i ive id im lets please thats okay ok',
+);
+
 export const APPROXIMATORS = createPhraseSet([
   'about|around|roughly|approximately|approx|maybe|probably|perhaps|like|say',
   'just|only|almost|nearly|exactly|another|easily',

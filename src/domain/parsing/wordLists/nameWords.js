@@ -5,11 +5,15 @@ export const LINK_WORDS = createWordSet(
   'the of and v in re for to at on et al',
 );
 
+export const COMPANY_SUFFIXES = createWordSet(
+  'co corp inc llc llp lp ltd plc pllc pc pa gmbh sa na',
+);
+
 /** Words of a name that do not tell it from other names. */
-export const GENERIC_NAME_WORDS = createWordSet(`
-  co corp inc llc llp lp ltd plc pllc pc pa gmbh sa na jr sr mr mrs ms dr
-  project matter case file
-`);
+export const GENERIC_NAME_WORDS = new Set([
+  ...COMPANY_SUFFIXES,
+  ...createWordSet('jr sr mr mrs ms dr project matter case file'),
+]);
 
 /** Maps each spelling to the one under which names are indexed. */
 export const NAME_SPELLINGS = new Map([

@@ -22,11 +22,13 @@ export const NON_BILLABLE_PHRASES = createPhraseSet([
 ]);
 
 /** These are also ordinary words of a narrative, so they count only when they stand alone. */
-export const AMBIGUOUS_NON_BILLABLE_PHRASES = createPhraseSet([
-  'pro bono',
+export const STANDALONE_NON_BILLABLE_PHRASES = createPhraseSet([
   'write|written off',
   'courtesy [time]',
 ]);
+
+/** This can also start a narrative, as in "pro bono clinic". */
+export const PRO_BONO_PHRASES = createPhraseSet(['pro bono']);
 
 export const BILLABLE_PHRASES = createPhraseSet([
   '[fully] billable|chargeable [time|work]',
@@ -39,8 +41,13 @@ export const BILLING_COMMANDS = createPhraseSet([
 
 /** After one of these, a billable phrase is part of the sentence. */
 export const WORDS_BEFORE_NARRATIVE_STATUS = createWordSet(`
-  is are was were be been the a an of as or and versus vs from about re regarding
+  is are was were be been the a an of as or versus vs from about re regarding
 `);
+
+/** The same, for the word after it. */
+export const WORDS_AFTER_NARRATIVE_STATUS = createWordSet(
+  'hour hours rate rates clause',
+);
 
 export const TIMER_PHRASES = createPhraseSet([
   'start|begin|run [a|the|my] [new] timer|clock',

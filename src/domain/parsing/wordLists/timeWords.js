@@ -31,6 +31,19 @@ export const TIMED_ACTIVITIES = createWordSet(`
   review drive workshop training prep strategy status client team site
 `);
 
+/** After one of these, "two hour hearing" is an event that the work is about. */
+export const WORDS_BEFORE_OTHER_ACTIVITY = createWordSet(
+  'for the of re regarding about schedule scheduled request requested',
+);
+
+export const CALENDAR_UNITS = createWordSet('day week month year');
+
+/** A date before one of these describes it, as in "January 5 letter". */
+export const DATED_NOUNS = new Set([
+  ...TIMED_ACTIVITIES,
+  ...createWordSet('letter email memo draft filing'),
+]);
+
 /** After one of these, "from 10 to 11" is a change of schedule. */
 export const RESCHEDULING_WORDS = createWordSet(`
   move moved moving reschedule rescheduled rescheduling change changed changing

@@ -1,6 +1,6 @@
-import { MINUTES_PER_DAY } from '../../entries/hours';
-import { skipPhrase } from '../phrases';
-import { getNextKey } from '../tokens';
+import { MINUTES_PER_DAY } from '../../../entries/hours';
+import { skipPhrase } from '../../phrases';
+import { getNextKey } from '../../tokens';
 import {
   AFTERNOON_PHRASES,
   HOUR_UNITS,
@@ -8,8 +8,8 @@ import {
   MORNING_PHRASES,
   RANGE_LINKS,
   RANGE_OPENERS,
-} from '../wordLists/timeWords';
-import { isDigits, readInteger } from './numbers';
+} from '../../wordLists/timeWords';
+import { isDigits, readInteger } from '../numbers';
 
 const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 const NAMED_TIMES = new Map([
@@ -111,6 +111,13 @@ function skipRangeWord(tokens, index, opener) {
   return end > index ? end : null;
 }
 
+function getRangeForm(hasOpener, isExplicit) {
+  if (hasOpener && isExplicit) {
+    return 'fullClockRange';
+  }
+  return hasOpener || isExplicit ? 'clockRange' : 'numberRange';
+}
+
 /** Reads "from 2 to 3:30", "9:15-11 a.m." or "between ten and noon" as a Duration. */
 export function readClockRange(tokens, index) {
   const firstStart = skipPhrase(tokens, index, RANGE_OPENERS);
@@ -127,10 +134,9 @@ export function readClockRange(tokens, index) {
       ? MINUTES_PER_DAY
       : HALF_DAY_MINUTES;
   const minutes = (second.minutes - first.minutes + MINUTES_PER_DAY) % period;
-  const isExplicit = first.isExplicit || second.isExplicit;
-  const form = [
-    ['numberRange', 'clockRange'],
-    ['clockRange', 'fullClockRange'],
-  ][opener ? 1 : 0][isExplicit ? 1 : 0];
+  const form = getRangeForm(
+    opener !== null,
+    first.isExplicit || second.isExplicit,
+  );
   return minutes > 0 ? { end: second.end, minutes, form } : null;
 }

@@ -1,33 +1,27 @@
-import { parseDurationText } from '../../entries/durationText';
-import { convertHoursToMinutes } from '../../entries/hours';
-import { skipPhrase } from '../phrases';
-import { getNextKey, getPreviousKey } from '../tokens';
-import { CONNECTOR_WORDS } from '../wordLists/connectors';
-import { NUMBERED_NOUNS } from '../wordLists/grammarWords';
+import { convertHoursToMinutes } from '../../../entries/hours';
+import { skipPhrase } from '../../phrases';
+import { getNextKey } from '../../tokens';
+import { CONNECTOR_WORDS } from '../../wordLists/connectors';
 import {
   BILLABLE_PHRASES,
   NON_BILLABLE_PHRASES,
-} from '../wordLists/statusPhrases';
+} from '../../wordLists/statusPhrases';
 import {
+  CALENDAR_UNITS,
   HOUR_UNITS,
   MINUTE_UNITS,
   UNIT_ADJECTIVES,
-} from '../wordLists/timeWords';
-import {
-  isArticle,
-  readFraction,
-  readHomophone,
-  readInteger,
-  readMixedNumber,
-  readSpokenDecimal,
-} from './numbers';
-import { isNarrativeOpener, isOrdinaryWord } from './wordClasses';
+} from '../../wordLists/timeWords';
+import { isArticle, readFraction, readInteger } from '../numbers';
+import { MASKED_KEY } from '../tokenRanges';
+import { isNarrativeOpener, isOrdinaryWord } from '../wordClasses';
+import { readAmount } from './amounts';
 
 /**
  * @typedef {object} Duration
  * @property {number} end
  * @property {number} minutes Unrounded.
- * @property {string} form How it was said; durations.js weighs each form.
+ * @property {string} form How it was said; scoreDuration.js weighs each form.
  * @property {boolean} [countsMinutes] The amount is in minutes, not hours.
  * @property {boolean} [billable] Set by "two non-billable hours".
  */
@@ -35,54 +29,7 @@ import { isNarrativeOpener, isOrdinaryWord } from './wordClasses';
 // A larger number without a unit is a year, an amount of money or a citation.
 const MAX_UNITLESS_HOURS = 24;
 const MAX_AMOUNT = 999;
-
-const isHourUnit = key => HOUR_UNITS.has(key);
-
-function withForm(number, form) {
-  return number ? { ...number, form } : null;
-}
-
-function readWrittenNumber(tokens, index) {
-  const { key } = tokens[index];
-  const minutes = /^\d*[.,]\d\d?$|^\d\d?:\d\d$/.test(key)
-    ? parseDurationText(key)
-    : null;
-  return minutes === null
-    ? null
-    : {
-        value: minutes / 60,
-        end: index + 1,
-        form: key.includes(':') ? 'clock' : 'decimal',
-      };
-}
-
-function readCouple(tokens, index) {
-  const coupleIndex = tokens[index].key === 'a' ? index + 1 : index;
-  return tokens[coupleIndex]?.key === 'couple'
-    ? { value: 2, end: coupleIndex + 1 }
-    : null;
-}
-
-/** Reads an amount; its form is undefined when it means nothing without a unit. */
-function readAmount(tokens, index) {
-  const fraction = readFraction(tokens, index);
-  // In "chapter eleven point five" the first number belongs to the noun.
-  const startsNumber = !NUMBERED_NOUNS.has(getPreviousKey(tokens, index));
-  const spokenDecimal = readSpokenDecimal(tokens, index, isHourUnit);
-  return (
-    readWrittenNumber(tokens, index) ??
-    withForm(
-      (startsNumber || spokenDecimal?.value < 1) && spokenDecimal,
-      spokenDecimal?.isHomophone ? 'decimal' : 'spokenDecimal',
-    ) ??
-    withForm(startsNumber && readMixedNumber(tokens, index), 'mixedNumber') ??
-    withForm(fraction, fraction?.denominator === 10 ? 'tenths' : undefined) ??
-    withForm(readInteger(tokens, index), 'integer') ??
-    readCouple(tokens, index) ??
-    (isArticle(tokens[index].key) ? { value: 1, end: index + 1 } : null) ??
-    readHomophone(tokens, index)
-  );
-}
+const MIN_BARE_MINUTES = 5;
 
 /** Reads "hours", "of an hour", "more minutes" or "billable hours". */
 function readUnit(tokens, start, amount) {
@@ -129,16 +76,14 @@ function isBareMinutes(tokens, start, { value, end }) {
     return true;
   }
   const isCount =
-    /[^su]s$/.test(next.key) &&
-    isOrdinaryWord(next.key) &&
-    !CONNECTOR_WORDS.has(next.key);
+    CALENDAR_UNITS.has(next.key) ||
+    next.key === 'page' ||
+    (/[^su]s$/.test(next.key) && isOrdinaryWord(next.key));
+  const isUsualMinutes =
+    value % 5 === 0 || isNarrativeOpener(next) || next.key === MASKED_KEY;
   return (
-    value >= 5 &&
-    !isCount &&
-    (CONNECTOR_WORDS.has(next.key) ||
-      isNarrativeOpener(next) ||
-      (value % 5 === 0 &&
-        !/^(?:day|week|month|year|page|[a-z])$/.test(next.key)))
+    value >= MIN_BARE_MINUTES &&
+    (CONNECTOR_WORDS.has(next.key) || (isUsualMinutes && !isCount))
   );
 }
 
@@ -163,7 +108,7 @@ function readExtraMinutes(tokens, index) {
       !isBareMinutes(tokens, start, { ...minutes, end: minutes.end + 1 });
     return isAttribute ? null : { ...minutes, end: minutes.end + 1 };
   }
-  return !isHourUnit(unitKey) && isBareMinutes(tokens, start, minutes)
+  return !HOUR_UNITS.has(unitKey) && isBareMinutes(tokens, start, minutes)
     ? minutes
     : null;
 }

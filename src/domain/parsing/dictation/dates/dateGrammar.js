@@ -5,9 +5,9 @@ import {
   getWeekday,
   isCalendarDate,
   splitCalendarDate,
-} from '../../dates/calendarDate';
-import { createPhraseSet, skipPhrase } from '../phrases';
-import { getNextKey } from '../tokens';
+} from '../../../dates/calendarDate';
+import { createPhraseSet, skipPhrase } from '../../phrases';
+import { getNextKey } from '../../tokens';
 import {
   HOUR_UNITS,
   MINUTE_UNITS,
@@ -15,9 +15,9 @@ import {
   RELATIVE_DAYS,
   TIMES_OF_DAY,
   WEEKDAYS,
-} from '../wordLists/timeWords';
-import { readDuration } from './durationGrammar';
-import { isArticle, readInteger, readOrdinal } from './numbers';
+} from '../../wordLists/timeWords';
+import { readDuration } from '../durations/durationGrammar';
+import { isArticle, readFraction, readInteger, readOrdinal } from '../numbers';
 
 const WEEKDAY_MODIFIERS = createPhraseSet(['last|this|this_past|past']);
 const LAST_WEEK = createPhraseSet(['[of] last week [on]']);
@@ -73,7 +73,8 @@ function readMonthAndDay(tokens, index) {
   const written = /^(\d\d?)\/(\d\d?)(?:\/(?:20)?(\d\d))?$/.exec(
     tokens[index].key,
   );
-  if (written) {
+  // "1/2" and "3/10" are amounts of time.
+  if (written && !readFraction(tokens, index)) {
     const [, month, day, year] = written.map(Number);
     return { month, day, year: year ? 2000 + year : undefined, end: index + 1 };
   }

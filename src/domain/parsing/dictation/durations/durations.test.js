@@ -1,0 +1,100 @@
+import { parseSpokenDraft } from '../../../../../test/parseEntries';
+
+const UNROUNDED = { settings: { roundingMin: 1, defaultBillable: true } };
+
+test.each([
+  ['an hour and half', 90],
+  ['hour and a half', 90],
+  ['one and three quarters of an hour', 105],
+  ['1/2h', 30],
+  ['3/10', 18],
+  ['1h30', 90],
+  ['2 hours ten', 130],
+  ['two hours and three tenths', 138],
+  ['one hour, 15 minutes', 75],
+  ['a hundred and ten minutes', 110],
+  ['another 20 minutes', 20],
+  ['one and a half', 90],
+  ['8.3 hours', 498],
+  ['point ate', 48],
+  ['to and a half hours', 150],
+  ['from nine thirty to eleven fifteen', 105],
+  ['between 10 and noon', 120],
+  ['9:15-11 a.m.', 105],
+  ['from 11 p.m. to 1 a.m.', 120],
+  ['started at 2 and finished at 3:30', 90],
+  ['20 minutes no 40', 40],
+  ['two no three hours', 180],
+  ['2 hours well more like 2 and a half', 150],
+])('reads "%s" as %i minutes', (phrase, durationMin) => {
+  expect(
+    parseSpokenDraft(`lease dispute ${phrase} drafted notice`, UNROUNDED),
+  ).toMatchObject({
+    durationMin,
+    narrative: 'drafted notice',
+  });
+});
+
+test.each([
+  ['review claim 12 point five', 'review claim 12'],
+  ['conference re chapter eleven point five', 'conference re chapter eleven'],
+  ['review Exhibit A half an hour', 'review Exhibit A'],
+  ['review Exhibit 3 1/2 hour', 'review Exhibit 3'],
+  ['fee statement for December 30 minutes', 'fee statement for December'],
+  ['point five two calls with lender', 'two calls with lender'],
+  ['half an hour 30 day notice', '30 day notice'],
+  ['review 45 minutes of audio 0.5', 'review 45 minutes of audio'],
+  ['0.5 review motion (.3); call (.2)', 'review motion (.3); call (.2)'],
+])(
+  'tells the duration from the number beside it in "%s"',
+  (words, narrative) => {
+    expect(parseSpokenDraft(`lease dispute ${words}`)).toMatchObject({
+      durationMin: 30,
+      narrative,
+    });
+  },
+);
+
+test.each([
+  'revise section 2.5',
+  'moved the hearing from 10:00 to 11:30',
+  'prepare for two hour hearing',
+  'letter about the 48 hours notice',
+  'review $2.5 million claim',
+])('finds no duration in "%s"', narrative => {
+  expect(parseSpokenDraft(`lease dispute ${narrative}`)).toMatchObject({
+    durationMin: null,
+    narrative,
+  });
+});
+
+test('takes the length of the activity when no other duration is said', () => {
+  expect(
+    parseSpokenDraft('30 minute call with the landlord on the lease dispute'),
+  ).toMatchObject({
+    durationMin: 30,
+    narrative: 'call with the landlord',
+  });
+});
+
+test('takes the larger amount of an estimate and marks it uncertain', () => {
+  expect(
+    parseSpokenDraft('two or three hours on the lease dispute'),
+  ).toMatchObject({
+    durationMin: 180,
+    uncertainFields: ['duration'],
+  });
+});
+
+test('warns when two durations fit equally', () => {
+  expect(parseSpokenDraft('2 hours lease dispute 3 hours').warnings).toEqual([
+    { code: 'conflictingDurations' },
+  ]);
+});
+
+test('warns of a duration over 24 hours and keeps it', () => {
+  expect(parseSpokenDraft('30 hours on the lease dispute')).toMatchObject({
+    durationMin: 1800,
+    warnings: [{ code: 'durationTooLong' }],
+  });
+});

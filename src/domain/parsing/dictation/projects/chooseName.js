@@ -1,0 +1,93 @@
+/** Picks the one name that an entry is about, or none when that would be a guess. */
+import intersection from 'lodash-es/intersection';
+import maxBy from 'lodash-es/maxBy';
+import { markNarrativeTokens } from '../narrativeTokens';
+import { STRENGTH, isWeakName } from './nameCandidates';
+import { findUnknownName } from './unknownName';
+
+const NEAR_TIE_SCORE = 1;
+
+function sharesProject(first, second) {
+  return (
+    first === second || intersection(first.projects, second.projects).length > 0
+  );
+}
+
+/** Returns whether name stands apart from the narrative, so that removing it cannot damage a sentence. */
+export function standsApart({ position }) {
+  return (
+    position.isAnnounced ||
+    (position.isLeading && (position.endsPhrase || position.hasPreposition))
+  );
+}
+
+/** In "case administration, point three" the words that resemble a name are all the narrative there is. */
+function isWholeNarrative({ tokens, otherMentions }, name) {
+  return (
+    isWeakName(name) &&
+    !name.position.hasPreposition &&
+    !name.position.isAnnounced &&
+    !markNarrativeTokens(tokens, [name, ...otherMentions]).includes(true)
+  );
+}
+
+/** Returns whether client was said as the owner of name, a project of another client: "Okafor lease dispute". */
+function isConflictingClient(client, name) {
+  const isAttached =
+    client.end === name.start ||
+    (name.outerEnd === client.outerStart && client.hasPreposition);
+  return (
+    isAttached &&
+    client.isClientOnly &&
+    !name.isClientOnly &&
+    client.position.isLeading &&
+    client.strength >= STRENGTH.distinctive &&
+    client.similarity === 1 &&
+    !sharesProject(client, name)
+  );
+}
+
+/** A whole name inside the narrative counts when nothing else names a project. */
+function chooseEmbeddedName(entry) {
+  const wholeNames = entry.names.filter(
+    name => name.strength === STRENGTH.whole && !name.isClosed,
+  );
+  const [name] = wholeNames;
+  if (!name || !wholeNames.every(other => sharesProject(other, name))) {
+    return undefined;
+  }
+  const unknownName = findUnknownName(entry, []);
+  const isOtherNameStated =
+    unknownName?.hasMatterNoun ||
+    (unknownName?.isDistinctive && unknownName.followsField);
+  // "Lease rejection" in "cap on lease rejection damages" is a topic.
+  const isTopic = name.isOrdinary && !name.position.endsPhrase;
+  return isOtherNameStated || isTopic ? undefined : name;
+}
+
+/**
+ * @param {{ tokens, names, otherMentions }} entry
+ * @returns {{ name?, hasOtherProject? }} hasOtherProject says that name is a
+ * client, and that the project said with it is not one of its open projects.
+ */
+export function chooseName(entry) {
+  const namedNames = entry.names.filter(name => name.isNamed);
+  const bestName = maxBy(namedNames, 'score');
+  if (!bestName || isWholeNarrative(entry, bestName)) {
+    return { name: chooseEmbeddedName(entry) };
+  }
+  const topNames = namedNames.filter(
+    name => name.score > bestName.score - NEAR_TIE_SCORE,
+  );
+  const client = namedNames.find(other =>
+    bestName.isClosed
+      ? other.isClientOnly && other.clientIds.length === 1
+      : topNames.some(name => isConflictingClient(other, name)),
+  );
+  if (client) {
+    return { name: client, hasOtherProject: true };
+  }
+  const isClear =
+    !bestName.isClosed && topNames.every(name => sharesProject(name, bestName));
+  return { name: isClear ? bestName : undefined };
+}

@@ -1,0 +1,97 @@
+import { findLabelMatches } from '../../names/labelMatches';
+import { skipPhraseBackward } from '../../phrases';
+import { getNextKey, getPreviousKey } from '../../tokens';
+import {
+  NAME_ARTICLES,
+  NAME_LABELS,
+  POLITE_LEAD_INS,
+  PROJECT_LEAD_INS,
+  PROJECT_PREPOSITIONS,
+  WORK_LEAD_INS,
+} from '../../wordLists/connectors';
+import { COMPANY_SUFFIXES } from '../../wordLists/nameWords';
+import { skipLeadIn } from '../layout';
+import { joinCandidates } from './joinCandidates';
+import { createCandidate, isWeakName } from './nameCandidates';
+
+/** Returns the start of "matter" in "matter 1042". "Case administration" and "in case" hold no such label. */
+function skipLabel(tokens, candidate) {
+  const { start, isMatterNumber } = candidate;
+  const labelStart = skipPhraseBackward(tokens, start, NAME_LABELS);
+  const isIdiom =
+    !isMatterNumber && getPreviousKey(tokens, labelStart) === 'in';
+  const isWrongKind =
+    tokens[start - 1]?.key === 'client' &&
+    !(candidate.firstPart ?? candidate).isClientOnly;
+  return isWeakName(candidate) || isIdiom || isWrongKind ? start : labelStart;
+}
+
+/** Without a preposition, "call with client" and "review file" keep their noun. */
+function isLabelFree(tokens, labelStart, { start, isMatterNumber }) {
+  return (
+    getPreviousKey(tokens, labelStart) === undefined ||
+    (isMatterNumber &&
+      (tokens[labelStart].key === 'matter' || start - labelStart > 1))
+  );
+}
+
+function skipWithinPhrase(tokens, end, phraseSet) {
+  return tokens[end].followsPause
+    ? end
+    : skipPhraseBackward(tokens, end, phraseSet);
+}
+
+/** Takes in an "Inc" or "LLC" that the stored name lacks. */
+function skipCompanySuffix(tokens, end) {
+  return COMPANY_SUFFIXES.has(getNextKey(tokens, end)) &&
+    !tokens[end + 1]?.isJoined
+    ? end + 1
+    : end;
+}
+
+/** Adds the connectors before a name, as in "charge it to the" or "on matter number". */
+function createMention(tokens, candidate) {
+  const labelStart = skipLabel(tokens, candidate);
+  const articleStart = skipWithinPhrase(tokens, labelStart, NAME_ARTICLES);
+  const leadInStart = skipLeadIn(tokens, articleStart, PROJECT_LEAD_INS);
+  const prepositionStart = skipWithinPhrase(
+    tokens,
+    articleStart,
+    PROJECT_PREPOSITIONS,
+  );
+  const hasLeadIn = leadInStart < articleStart;
+  const hasPreposition = prepositionStart < articleStart;
+  const hasLabel =
+    labelStart < candidate.start &&
+    (hasLeadIn || hasPreposition || isLabelFree(tokens, labelStart, candidate));
+
+  let outerStart = hasLabel ? labelStart : candidate.start;
+  if (hasLeadIn) {
+    outerStart = skipPhraseBackward(tokens, leadInStart, POLITE_LEAD_INS);
+  } else if (hasPreposition) {
+    outerStart = skipPhraseBackward(tokens, prepositionStart, WORK_LEAD_INS);
+  }
+  const end = skipCompanySuffix(tokens, candidate.end);
+  return {
+    ...candidate,
+    type: 'project',
+    end,
+    outerStart,
+    outerEnd: end,
+    hasLeadIn,
+    hasPreposition,
+    hasLabel,
+    hasArticle: articleStart < labelStart,
+  };
+}
+
+/** Finds every reading of tokens as a client or project. The mentions overlap, and most are only narrative words. */
+export function findNames(tokens, nameIndex) {
+  const candidates = findLabelMatches(tokens, nameIndex)
+    .map(range => createCandidate(tokens, range))
+    .filter(Boolean);
+  return [
+    ...candidates.filter(candidate => !candidate.isFragment),
+    ...joinCandidates(tokens, candidates),
+  ].map(candidate => createMention(tokens, candidate));
+}

@@ -1,0 +1,186 @@
+import { parseSpokenDraft } from '../../../../../test/parseEntries';
+
+function createWorkspace(...projectNames) {
+  return {
+    clients: [{ id: 'client', name: 'First Meridian Bank' }],
+    projects: projectNames.map(name => ({
+      id: name,
+      clientId: 'client',
+      name,
+    })),
+  };
+}
+
+test.each([
+  ['the recall', 'project-recall'],
+  ['the class action', 'project-wage'],
+  ['the dog bite', 'project-smith-jones'],
+  ['Harbor trademark', 'project-harbor-trademark'],
+  ["Harbor Co's lease dispute", 'project-lease'],
+  ["Okafor's audit", 'project-customs'],
+  ['the estate of Smith', 'project-smith-estate'],
+  ['the S E C inquiry', 'project-sec'],
+  ['H one B petition', 'project-visa'],
+  ['matter ten forty two', 'project-lease'],
+  ['matter seven thousand eight', 'project-lien'],
+  ['matter A F two oh four', 'project-water'],
+  ['twenty twenty six dash zero one seven', 'project-smith-jones'],
+])('matches "%s"', (name, projectId) => {
+  expect(parseSpokenDraft(`2 hours on ${name} drafted notice`)).toMatchObject({
+    projectId,
+    narrative: 'drafted notice',
+  });
+});
+
+test.each([
+  ['Kowalchik guarantee', 'Kowalczyk Guaranty'],
+  ['Everhart workout', 'Eberhardt Workout'],
+  ['condo conversation', 'Condo Conversion'],
+  ['call away merger', 'Calloway Merger'],
+])('matches the misheard "%s" and offers it as an alias', (heardName, name) => {
+  expect(
+    parseSpokenDraft(
+      `2 hours on the ${heardName} drafted notice`,
+      createWorkspace(name, 'Other'),
+    ),
+  ).toMatchObject({
+    projectId: name,
+    unmatchedName: heardName,
+    uncertainFields: ['project'],
+  });
+});
+
+test.each(['Subchapter V', 'subchapter five'])(
+  'matches a final numeral in "%s"',
+  name => {
+    expect(
+      parseSpokenDraft(
+        `Dunleavy ${name} drafted plan`,
+        createWorkspace('Dunleavy Subchapter V'),
+      ),
+    ).toMatchObject({
+      projectId: 'Dunleavy Subchapter V',
+      narrative: 'drafted plan',
+    });
+  },
+);
+
+test('combines a client and a project that are said apart', () => {
+  expect(
+    parseSpokenDraft(
+      'For Northgate, 2 hours on the trademark renewal, filed it',
+    ),
+  ).toMatchObject({
+    projectId: 'project-northgate-trademark',
+    narrative: 'filed it',
+  });
+});
+
+test.each([
+  'prepare notice of appeal',
+  'call with K. Smith',
+  'case administration',
+  'review docket no. 1042',
+  'research supplier agreement remedies',
+])('takes no project from the narrative "%s"', narrative => {
+  expect(parseSpokenDraft(`${narrative} 1 hour`)).toMatchObject({
+    projectId: null,
+    narrative,
+  });
+});
+
+test.each([
+  'reviewed the supplier agreement',
+  'email to Harbor Co re invoice',
+  'analyze claims 114 and 1042',
+  'case administration',
+])('prefers the named project to a name in "%s"', narrative => {
+  expect(
+    parseSpokenDraft(`${narrative} for the product recall 1 hour`),
+  ).toMatchObject({
+    projectId: 'project-recall',
+    narrative,
+  });
+});
+
+test('selects a project inside the narrative without removing it', () => {
+  expect(
+    parseSpokenDraft('reviewed the supplier agreement 2 hours'),
+  ).toMatchObject({
+    projectId: 'project-supplier',
+    narrative: 'reviewed the supplier agreement',
+    uncertainFields: ['project'],
+  });
+});
+
+test.each([
+  ['2 hours on the Johnson estate drafted notice', 'Johnson estate'],
+  ['2 hours on Smith versus Brown drafted notice', 'Smith versus Brown'],
+  ["2 hours for O'Connor Farms drafted notice", "O'Connor Farms"],
+  ['2 hours on the patent application drafted claims', 'patent application'],
+  [
+    'Tillman supplier agreement 2 hours drafted notice',
+    'Tillman supplier agreement',
+  ],
+  ['drafted notice for the Vandermeer matter 2 hours', 'Vandermeer'],
+])('reports the unknown name in "%s"', (transcript, unmatchedName) => {
+  expect(parseSpokenDraft(transcript)).toMatchObject({
+    projectId: null,
+    unmatchedName,
+  });
+});
+
+test.each([
+  ['Cafe Lumiere pension withdrawal', 'client-lumiere'],
+  ["O'Connell boundary survey", 'client-oconnell'],
+  ['Okafor lease dispute', 'client-okafor'],
+])(
+  'sets only the client when "%s" is none of its open projects',
+  (name, clientId) => {
+    expect(
+      parseSpokenDraft(`${name} one hour reviewed the demand`),
+    ).toMatchObject({
+      projectId: null,
+      clientId,
+    });
+  },
+);
+
+test('does not take the first narrative word as part of a name', () => {
+  expect(
+    parseSpokenDraft('2 hours for RKM review of source code'),
+  ).toMatchObject({
+    projectId: null,
+    narrative: 'review of source code',
+  });
+});
+
+test('offers the projects of an ambiguous name, and no alias', () => {
+  expect(
+    parseSpokenDraft('point three on the trademark renewal'),
+  ).toMatchObject({
+    candidateProjectIds: [
+      'project-harbor-trademark',
+      'project-northgate-trademark',
+    ],
+    unmatchedName: null,
+  });
+});
+
+test('leaves a near tie between misheard names empty', () => {
+  expect(
+    parseSpokenDraft(
+      '2 hours on the Hanson estate',
+      createWorkspace('Hansen Estate', 'Henson Estate'),
+    ),
+  ).toMatchObject({
+    projectId: null,
+    candidateProjectIds: ['Hansen Estate', 'Henson Estate'],
+  });
+});
+
+test('offers at most five candidates', () => {
+  expect(
+    parseSpokenDraft('one hour for Harbor').candidateProjectIds,
+  ).toHaveLength(5);
+});
