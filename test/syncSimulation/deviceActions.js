@@ -1,7 +1,7 @@
 /** What happens to a device or its account. Each action is `(device, world) => void | Promise`. */
 import noop from 'lodash-es/noop';
+import { eraseDevice } from '../../src/store/deletion/eraseDevice';
 import { appForegrounded } from '../../src/store/device/deviceSlice';
-import { eraseStorage } from '../../src/store/persistence/storageThunks';
 import {
   selectBlockingProblem,
   selectIsSyncOn,
@@ -24,11 +24,10 @@ function startBlockingTask(device, task) {
   });
 }
 
-async function eraseDevice(device, world, store) {
-  await store.dispatch(stopSync());
+function wipeDevice(device, world, store) {
   world.history.releaseEdits(device);
   device.forgetDataset();
-  await store.dispatch(eraseStorage());
+  return store.dispatch(eraseDevice());
 }
 
 export function foregroundApp(device) {
@@ -76,13 +75,13 @@ export function deleteAllEverywhere(device, world) {
     startBlockingTask(device, store =>
       store
         .dispatch(deleteCloudFile())
-        .then(() => eraseDevice(device, world, store), noop),
+        .then(() => wipeDevice(device, world, store), noop),
     );
   }
 }
 
 export function deleteAllOnDevice(device, world) {
-  startBlockingTask(device, store => eraseDevice(device, world, store));
+  startBlockingTask(device, store => wipeDevice(device, world, store));
 }
 
 export const corruptFile = device => device.account.truncateFile();

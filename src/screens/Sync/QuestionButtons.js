@@ -5,7 +5,7 @@ import { Button } from '../../components/common/Button';
 import { useProviderName } from '../../components/sync/useProviderName';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
-import { eraseStorage } from '../../store/persistence/storageThunks';
+import { eraseDevice } from '../../store/deletion/eraseDevice';
 import {
   mergeWithCloudFile,
   replaceInvalidCloudFile,
@@ -67,8 +67,7 @@ export function DatasetButtons() {
       return;
     }
     try {
-      await dispatch(stopSync());
-      await dispatch(eraseStorage());
+      await dispatch(eraseDevice());
       showToast({ message: t('sync.confirmErase.done') });
     } catch {
       showDialog({

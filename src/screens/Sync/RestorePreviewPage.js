@@ -5,8 +5,10 @@ import Users from 'lucide-react-native/icons/users';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
+import { Badge } from '../../components/common/Badge';
 import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
@@ -24,8 +26,14 @@ const COLLECTION_ICONS = {
   calculations: CalendarClock,
 };
 
+const CHANGE_TONES = {
+  added: 'success',
+  updated: 'primary',
+  removed: 'danger',
+};
+
 function listChangeKinds(counts) {
-  return ['added', 'updated', 'removed'].filter(kind => counts[kind] > 0);
+  return Object.keys(CHANGE_TONES).filter(kind => counts[kind] > 0);
 }
 
 function useCountText() {
@@ -41,16 +49,28 @@ function useCountText() {
 function CollectionRow({ collectionName, counts }) {
   const { t } = useTranslation();
   const getCountText = useCountText();
-  const changeTexts = listChangeKinds(counts).map(kind =>
-    getCountText(kind, counts[kind]),
-  );
+  const changeKinds = listChangeKinds(counts);
+  const hasChanges = changeKinds.length > 0;
   return (
     <ListRow
       icon={COLLECTION_ICONS[collectionName]}
-      tone={changeTexts.length > 0 ? 'primary' : 'neutral'}
+      tone={hasChanges ? 'primary' : 'neutral'}
       title={t(`sync.backup.preview.collections.${collectionName}`)}
       subtitle={getCountText('total', counts.total)}
-      value={changeTexts.join('\n') || t('sync.backup.preview.unchanged')}
+      value={hasChanges ? null : t('sync.backup.preview.unchanged')}
+      trailing={
+        hasChanges && (
+          <View style={styles.badges}>
+            {changeKinds.map(kind => (
+              <Badge
+                key={kind}
+                tone={CHANGE_TONES[kind]}
+                title={getCountText(kind, counts[kind])}
+              />
+            ))}
+          </View>
+        )
+      }
     />
   );
 }
@@ -129,3 +149,7 @@ export function RestorePreviewPage({ backup, preview, onRestored }) {
     </SheetPage>
   );
 }
+
+const styles = StyleSheet.create({
+  badges: { alignItems: 'flex-end', gap: 4 },
+});
