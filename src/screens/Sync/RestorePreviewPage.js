@@ -15,6 +15,7 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { SheetPage } from '../../components/common/SheetPage';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { restoreBackup } from '../../store/backup/backupThunks';
 import { useFormatInstant } from './useFormatInstant';
 
@@ -49,24 +50,27 @@ function useCountText() {
 function CollectionRow({ collectionName, counts }) {
   const { t } = useTranslation();
   const getCountText = useCountText();
-  const changeKinds = listChangeKinds(counts);
-  const hasChanges = changeKinds.length > 0;
+  const { isStacked } = useLayout();
+  const changes = listChangeKinds(counts).map(kind => ({
+    tone: CHANGE_TONES[kind],
+    title: getCountText(kind, counts[kind]),
+  }));
+  const changeText =
+    changes.map(change => change.title).join(', ') ||
+    t('sync.backup.preview.unchanged');
+  const hasBadges = changes.length > 0 && !isStacked;
   return (
     <ListRow
       icon={COLLECTION_ICONS[collectionName]}
-      tone={hasChanges ? 'primary' : 'neutral'}
+      tone={changes.length > 0 ? 'primary' : 'neutral'}
       title={t(`sync.backup.preview.collections.${collectionName}`)}
       subtitle={getCountText('total', counts.total)}
-      value={hasChanges ? null : t('sync.backup.preview.unchanged')}
+      value={hasBadges ? null : changeText}
       trailing={
-        hasChanges && (
+        hasBadges && (
           <View style={styles.badges}>
-            {changeKinds.map(kind => (
-              <Badge
-                key={kind}
-                tone={CHANGE_TONES[kind]}
-                title={getCountText(kind, counts[kind])}
-              />
+            {changes.map(change => (
+              <Badge key={change.tone} {...change} />
             ))}
           </View>
         )

@@ -320,6 +320,23 @@ describe('changing the mode', () => {
     );
   });
 
+  test('stays signed in when sync is turned off and on during a slow request', async () => {
+    const device = await launchSyncedDevice();
+    device.cloudStore.disconnect = async () =>
+      device.cloudStore.setFault('refusing');
+    device.cloudStore.connect = async () => {
+      device.cloudStore.setFault(null);
+      return true;
+    };
+    device.cloudStore.setFault('slow');
+    device.dispatch(syncNow());
+    await advanceTime();
+    device.dispatch(stopSync());
+    device.dispatch(startSync('icloud'));
+    await advanceTime(2 * SLOW_REQUEST_MS);
+    expect(device.select(selectSyncStatus)).toBe('synced');
+  });
+
   test('a wipe during a download uploads nothing and stays empty', async () => {
     const device = await launchSyncedDevice();
     await launchSyncedDevice('remote');

@@ -117,11 +117,12 @@ export function stopSync() {
   return async (dispatch, getState, { cloudStores }) => {
     const storageMode = selectStorageMode(getState());
     dispatch(syncTurnedOff());
-    await dispatch(waitForSync());
-    await dispatch(flushStorage());
+    // Signing out comes first, so that it cannot end a session opened during the wait.
     if (storageMode !== 'device') {
       await cloudStores[storageMode].disconnect();
     }
+    await dispatch(waitForSync());
+    await dispatch(flushStorage());
   };
 }
 
