@@ -23,3 +23,9 @@ export const selectTriggerWords = createSelector(
   customTriggerWords =>
     uniqBy([...customTriggerWords, ...BUILT_IN_TRIGGER_WORDS], getWordKey),
 );
+
+/** Finds a custom or built-in word, even one that is overridden. */
+export const selectTriggerWord = (state, triggerWordId) =>
+  [...selectCustomTriggerWords(state), ...BUILT_IN_TRIGGER_WORDS].find(
+    ({ id }) => id === triggerWordId,
+  );

@@ -1,0 +1,77 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Cloud from 'lucide-react-native/icons/cloud';
+import Mic from 'lucide-react-native/icons/mic';
+import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Card } from '../../components/common/Card';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ListRow } from '../../components/common/ListRow';
+import { RowGroup } from '../../components/common/RowGroup';
+import { Screen } from '../../components/common/Screen';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import { Section } from '../../components/common/Section';
+import { selectStorageMode } from '../../store/sync/syncSelectors';
+import { PrivacyRows } from '../Sync/PrivacyRows';
+import { StorageRows } from '../Sync/StorageRows';
+import { DeleteDataRow } from './DeleteDataRow';
+
+function PointRow({ name, icon }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon={icon}
+      title={t(`settings.privacy.points.${name}.title`)}
+      subtitle={t(`settings.privacy.points.${name}.text`)}
+      style={styles.point}
+    />
+  );
+}
+
+export function PrivacyScreen({ navigation }) {
+  const { t } = useTranslation();
+  const storageMode = useSelector(selectStorageMode);
+  return (
+    <Screen title={t('settings.privacy.title')} onBack={navigation.goBack}>
+      <ScrollContent>
+        <Card>
+          <EmptyState
+            icon={ShieldCheck}
+            tone="success"
+            title={t('settings.privacy.heading')}
+            message={t('settings.privacy.message')}
+          />
+        </Card>
+        <Section title={t('settings.privacy.onDevice')}>
+          <RowGroup>
+            <PointRow name="voice" icon={Mic} />
+            <PointRow name="records" icon={Smartphone} />
+            <PointRow name="notifications" icon={BellOff} />
+          </RowGroup>
+        </Section>
+        <Section title={t('settings.privacy.leaving')}>
+          <RowGroup>
+            <PointRow name="sync" icon={Cloud} />
+            <PointRow name="files" icon={Share} />
+          </RowGroup>
+        </Section>
+        {storageMode !== 'device' && (
+          <Section title={t('settings.privacy.syncing')}>
+            <PrivacyRows provider={storageMode} />
+          </Section>
+        )}
+        <Section title={t('settings.privacy.controls')}>
+          <RowGroup>
+            <StorageRows />
+            <DeleteDataRow />
+          </RowGroup>
+        </Section>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ point: { alignItems: 'flex-start' } });
