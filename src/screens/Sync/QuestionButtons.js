@@ -1,4 +1,5 @@
 /** The answers to the two problems that only the user can decide. */
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/common/Button';
@@ -54,6 +55,7 @@ export function DatasetButtons() {
   const dispatch = useDispatch();
   const showDialog = useDialog();
   const showToast = useToast();
+  const navigation = useNavigation();
   const provider = useProviderName();
 
   async function handleErase() {
@@ -68,6 +70,7 @@ export function DatasetButtons() {
     }
     try {
       await dispatch(eraseDevice());
+      navigation.reset({ routes: [{ name: 'Welcome' }] });
       showToast({ message: t('sync.confirmErase.done') });
     } catch {
       showDialog({

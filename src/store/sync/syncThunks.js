@@ -42,16 +42,16 @@ function waitForSync() {
 
 /** Wraps cloudStore so that a sync which is turned off ends with its current request. */
 function guardRequests(cloudStore, isCancelled) {
+  function throwIfCancelled() {
+    if (isCancelled()) {
+      throw new Error('Sync was turned off during a request');
+    }
+  }
   return mapValues(
     pick(cloudStore, ['read', 'readEtag', 'write']),
     request =>
-      async (...parameters) => {
-        const result = await request(...parameters);
-        if (isCancelled()) {
-          throw new Error('Sync was turned off during a request');
-        }
-        return result;
-      },
+      (...parameters) =>
+        request(...parameters).finally(throwIfCancelled),
   );
 }
 
