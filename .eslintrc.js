@@ -12,12 +12,7 @@ const LAYERS = [
 const UI_PACKAGES = ['react', 'react-*', '@react*', '@reduxjs/*', 'redux*'];
 
 // Metro does not tree-shake, so these packages are imported by subpath.
-const BARREL_PACKAGES = [
-  'lucide-react-native',
-  'lodash-es',
-  'date-fns',
-  'chrono-node',
-];
+const BARREL_PACKAGES = ['lucide-react-native', 'lodash-es', 'date-fns'];
 
 // Node has these APIs and Hermes does not, so Jest cannot detect their use.
 const MISSING_METHODS = [
