@@ -1,7 +1,5 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Calendar from 'lucide-react-native/icons/calendar';
-import CircleDollarSign from 'lucide-react-native/icons/circle-dollar-sign';
-import Clock from 'lucide-react-native/icons/clock';
 import Layers from 'lucide-react-native/icons/layers';
 import Timer from 'lucide-react-native/icons/timer';
 import { useMemo, useRef, useState } from 'react';
@@ -10,8 +8,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
 import { Badge } from '../../components/common/Badge';
+import {
+  BillableBadge,
+  DurationBadge,
+} from '../../components/entries/FieldBadges';
 import { HighlightedText } from '../../components/entries/HighlightedText';
-import { formatMinutesAsHours } from '../../domain/entries/hours';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useProjectWithClient } from '../../hooks/useProjectWithClient';
 import { useTranscriberEvent } from '../../hooks/useTranscriberEvent';
@@ -35,13 +36,7 @@ function RecognizedFields({ draft, entryNumber, today }) {
         <Badge icon={Timer} tone="primary" title={t('log.tags.timer')} />
       )}
       {draft.durationMin !== null && (
-        <Badge
-          icon={Clock}
-          tone="primary"
-          title={t('log.hoursShort', {
-            hours: formatMinutesAsHours(draft.durationMin),
-          })}
-        />
+        <DurationBadge durationMin={draft.durationMin} />
       )}
       {project && (
         <Badge
@@ -54,11 +49,7 @@ function RecognizedFields({ draft, entryNumber, today }) {
         <Badge icon={Calendar} tone="warning" title={formatDay(draft.date)} />
       )}
       {draft.isBillableExplicit && (
-        <Badge
-          icon={CircleDollarSign}
-          tone={draft.billable ? 'primary' : 'neutral'}
-          title={t(draft.billable ? 'common.billable' : 'common.nonBillable')}
-        />
+        <BillableBadge isBillable={draft.billable} />
       )}
     </>
   );
