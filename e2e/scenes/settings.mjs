@@ -15,7 +15,7 @@ async function scrollToEnd(page) {
 
 async function typeConfirmation(page) {
   await openRow(page, 'Delete all data');
-  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await page.getByLabel('Type “DELETE” to confirm').fill('DELETE');
 }
 
 async function reachCloudConfirmation(page) {

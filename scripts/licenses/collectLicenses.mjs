@@ -1,23 +1,27 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-// Indirect dependencies that only build tools, browsers or unused entry points load.
+// Indirect dependencies that only build tools, type checkers, browsers or unused entry points load.
 const UNBUNDLED_PATTERN = new RegExp(
   `^(${[
     '@babel/(?!runtime$).*',
     '@expo/.*',
     '@jridgewell/.*',
     '@react-native/(codegen|community-cli-plugin|gradle-plugin)',
+    '@standard-schema/.*',
     '@types/.*',
     'babel-plugin-.*',
     'commander',
     'convert-source-map',
     'css-(select|tree)',
     'idb',
+    'loose-envify',
     'metro-source-map',
     'pretty-format',
     'react-devtools-core',
+    'sf-symbols-typescript',
     'tinyglobby',
+    'type-fest',
     'ws',
     'yargs',
   ].join('|')})$`,
@@ -102,6 +106,7 @@ function readPackageLicense(name, directory) {
 /** Splits text at blank lines and underlines, and unwraps each paragraph. */
 function splitParagraphs(text) {
   return text
+    .replace(/[“”]/g, '"')
     .replace(/^\s*[-=]{3,}\s*$/gm, '')
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
@@ -109,7 +114,7 @@ function splitParagraphs(text) {
 }
 
 /**
- * Returns `{ works: [{ name, license, paragraphIndexes }], paragraphs }` for
+ * Returns `{ works: [[name, license, paragraphIndexes]], paragraphs }` for
  * the project in the working directory. Each distinct paragraph is stored once.
  */
 export function collectLicenses() {
@@ -124,12 +129,11 @@ export function collectLicenses() {
     ...new Set(works.flatMap(({ text }) => splitParagraphs(text))),
   ];
   return {
-    works: works.map(({ text, ...work }) => ({
-      ...work,
-      paragraphIndexes: splitParagraphs(text).map(paragraph =>
-        paragraphs.indexOf(paragraph),
-      ),
-    })),
+    works: works.map(({ name, license, text }) => [
+      name,
+      license,
+      splitParagraphs(text).map(paragraph => paragraphs.indexOf(paragraph)),
+    ]),
     paragraphs,
   };
 }

@@ -3,10 +3,10 @@ import licenses from '../../src/screens/Settings/licenses.json';
 import { collectLicenses } from './collectLicenses.mjs';
 
 function getLicenseText(name) {
-  return licenses.works
-    .find(work => work.name === name)
-    .paragraphIndexes.map(index => licenses.paragraphs[index])
-    .join('\n');
+  const [, , paragraphIndexes] = licenses.works.find(
+    ([workName]) => workName === name,
+  );
+  return paragraphIndexes.map(index => licenses.paragraphs[index]).join('\n');
 }
 
 test('licenses.json equals the output of `node scripts/generateLicenses.mjs`', () => {
@@ -14,7 +14,7 @@ test('licenses.json equals the output of `node scripts/generateLicenses.mjs`', (
 });
 
 test('lists every dependency in package.json', () => {
-  expect(licenses.works.map(work => work.name)).toEqual(
+  expect(licenses.works.map(([name]) => name)).toEqual(
     expect.arrayContaining(Object.keys(dependencies)),
   );
 });

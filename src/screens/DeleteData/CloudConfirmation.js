@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -11,9 +13,32 @@ import { OptionRow } from '../../components/common/OptionRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { useTheme } from '../../context/ThemeContext';
 import { FailureNotice } from './FailureNotice';
 
 const SCOPE_ICONS = { everywhere: Cloud, device: Smartphone };
+
+function ScopeRow({ scope, provider, isSelected, ...rowProps }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const Indicator = isSelected ? CircleCheck : Circle;
+  return (
+    <OptionRow
+      icon={SCOPE_ICONS[scope]}
+      tone={isSelected ? 'danger' : 'neutral'}
+      title={t(`settings.deletion.cloud.${scope}.title`, { provider })}
+      subtitle={t(`settings.deletion.cloud.${scope}.text`, { provider })}
+      isSelected={isSelected}
+      trailing={
+        <Indicator
+          size={22}
+          color={isSelected ? colors.danger : colors.textSecondary}
+        />
+      }
+      {...rowProps}
+    />
+  );
+}
 
 /** No scope is preselected, so that a double tap on the previous page's button deletes nothing. */
 export function CloudConfirmation({ provider, deletion, onConfirm }) {
@@ -26,24 +51,28 @@ export function CloudConfirmation({ provider, deletion, onConfirm }) {
     ? t(`settings.deletion.cloud.${selectedScope}.confirm`, { provider })
     : t('common.delete');
 
+  // Brings the notice of a failure into view.
+  const scrollViewRef = useRef(null);
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ y: 0, animated: false });
+  }, [deletion]);
+
   return (
     <Screen
       title={t('settings.deletion.title')}
       onBack={navigation.goBack}
       footer={
-        <>
-          <FailureNotice deletion={deletion} provider={provider} />
-          <Button
-            title={isRetry ? t('common.retry') : confirmTitle}
-            variant="danger"
-            isDisabled={selectedScope === null}
-            isBusy={isRunning}
-            onPress={() => onConfirm(selectedScope)}
-          />
-        </>
+        <Button
+          title={isRetry ? t('settings.deletion.retry') : confirmTitle}
+          variant="danger"
+          isDisabled={selectedScope === null}
+          isBusy={isRunning}
+          onPress={() => onConfirm(selectedScope)}
+        />
       }
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
+        <FailureNotice deletion={deletion} provider={provider} />
         <Card>
           <EmptyState
             icon={CloudOff}
@@ -53,15 +82,11 @@ export function CloudConfirmation({ provider, deletion, onConfirm }) {
           />
         </Card>
         <RowGroup>
-          {Object.entries(SCOPE_ICONS).map(([scope, icon]) => (
-            <OptionRow
+          {Object.keys(SCOPE_ICONS).map(scope => (
+            <ScopeRow
               key={scope}
-              icon={icon}
-              tone={scope === selectedScope ? 'danger' : 'neutral'}
-              title={t(`settings.deletion.cloud.${scope}.title`, { provider })}
-              subtitle={t(`settings.deletion.cloud.${scope}.text`, {
-                provider,
-              })}
+              scope={scope}
+              provider={provider}
               isSelected={scope === selectedScope}
               isDisabled={isRunning}
               onPress={() => setSelectedScope(scope)}

@@ -16,7 +16,7 @@ import { formatMinutesAsHours, stepDuration } from '../../domain/entries/hours';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSetting } from './useSetting';
 
-const PRESETS_MIN = [null, 300, 360, 420, 480];
+const PRESETS_MIN = [null, 360, 420, 480];
 const INITIAL_GOAL_MIN = 360;
 const WORKING_DAYS_PER_YEAR = 240;
 

@@ -12,7 +12,11 @@ import { VirtualList } from '../../components/common/VirtualList';
 import { SPACING } from '../../theme/metrics';
 import licenses from './licenses.json';
 
-const { works, paragraphs } = licenses;
+const works = licenses.works.map(([name, license, paragraphIndexes]) => ({
+  name,
+  license,
+  paragraphIndexes,
+}));
 
 function LicensePage({ work, onClose }) {
   const { t } = useTranslation();
@@ -25,7 +29,7 @@ function LicensePage({ work, onClose }) {
     >
       {work.paragraphIndexes.map((paragraphIndex, index) => (
         <AppText key={index} variant="caption">
-          {paragraphs[paragraphIndex]}
+          {licenses.paragraphs[paragraphIndex]}
         </AppText>
       ))}
     </SheetPage>

@@ -5,6 +5,7 @@ import { Badge } from '../../components/common/Badge';
 import { ListRow } from '../../components/common/ListRow';
 import { useDialog } from '../../context/DialogContext';
 import { useServices } from '../../context/ServicesContext';
+import { useLayout } from '../../hooks/useLayout';
 import { selectMicrophoneStatus } from '../../store/device/deviceSlice';
 import { requestMicrophone } from '../../store/device/deviceThunks';
 
@@ -20,7 +21,9 @@ export function MicrophoneRow() {
   const dispatch = useDispatch();
   const showDialog = useDialog();
   const { permissions } = useServices();
+  const { isStacked } = useLayout();
   const status = useSelector(selectMicrophoneStatus);
+  const statusName = t(`settings.microphone.${status}`);
 
   async function requestPermission() {
     const isConfirmed = await showDialog({
@@ -43,12 +46,9 @@ export function MicrophoneRow() {
       icon={Mic}
       tone="project"
       title={t('settings.microphone.title')}
-      trailing={
-        <Badge
-          tone={TONES[status]}
-          title={t(`settings.microphone.${status}`)}
-        />
-      }
+      {...(isStacked
+        ? { value: statusName }
+        : { trailing: <Badge tone={TONES[status]} title={statusName} /> })}
       onPress={remedies[status]}
     />
   );

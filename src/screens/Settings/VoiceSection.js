@@ -62,7 +62,7 @@ export function VoiceSection() {
             tone="project"
             title={t('triggerWords.title')}
             subtitle={t('settings.triggerWordCounts', {
-              customCount: customTriggerWords.length,
+              count: customTriggerWords.length,
               builtInCount: BUILT_IN_TRIGGER_WORDS.length,
             })}
             onPress={() => navigation.navigate('TriggerWords')}

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -35,8 +35,7 @@ export function TriggerWordList({ selectedId, onOpen, onDelete, onBack }) {
   const { t } = useTranslation();
   const { hasTwoPanes } = useLayout();
   const customWords = useSelector(selectCustomTriggerWords);
-  const [typedQuery, setTypedQuery] = useState('');
-  const query = useDeferredValue(typedQuery);
+  const [query, setQuery] = useState('');
   const items = useMemo(
     () => [
       ...listGroupItems('custom', searchTriggerWords(customWords, query)),
@@ -92,8 +91,8 @@ export function TriggerWordList({ selectedId, onOpen, onDelete, onBack }) {
         }
       />
       <SearchField
-        value={typedQuery}
-        onChangeText={setTypedQuery}
+        value={query}
+        onChangeText={setQuery}
         placeholder={t('triggerWords.search')}
         style={styles.search}
       />

@@ -68,6 +68,8 @@ const createStyles = ({ colors, shadows }) =>
       paddingHorizontal: 14,
       paddingVertical: 12,
       borderRadius: 18,
+      borderWidth: 1,
+      borderColor: colors.border,
       backgroundColor: colors.surface,
       boxShadow: shadows.overlay,
     },

@@ -42,6 +42,7 @@ const createStyles = ({ colors, shadows }) =>
       width: 288,
       gap: 12,
       paddingVertical: 16,
+      borderColor: colors.primary,
       backgroundColor: colors.primary,
       boxShadow: shadows.glow,
     },

@@ -86,6 +86,6 @@ const createStyles = ({ colors, shadows }) =>
       backgroundColor: colors.primary,
       boxShadow: shadows.glow,
     },
-    entry: { width: 288 },
+    entry: { width: 292 },
     hours: { alignItems: 'flex-end' },
   });

@@ -7,9 +7,9 @@ import { SPACING } from '../../theme/metrics';
 import { Illustration } from './Illustration';
 
 // The window height that the header, the text and the footer need.
-const RESERVED_HEIGHT = 480;
+const RESERVED_HEIGHT = 440;
 const MIN_PICTURE_HEIGHT = 170;
-const MAX_PICTURE_HEIGHT = 440;
+const MAX_PICTURE_HEIGHT = 420;
 
 /** name is a key of `help.welcome`; children follow the page's text. */
 export function WelcomePage({ name, picture, width, isCurrent, children }) {
