@@ -12,6 +12,7 @@ import { DialogHost } from './src/components/common/DialogHost';
 import { ToastHost } from './src/components/common/ToastHost';
 import { DialogProvider } from './src/context/DialogContext';
 import { DictationProvider } from './src/context/DictationContext';
+import { ModalProvider } from './src/context/ModalContext';
 import { ServicesContext } from './src/context/ServicesContext';
 import { ThemeProvider, useTheme } from './src/context/ThemeContext';
 import { ToastProvider } from './src/context/ToastContext';
@@ -50,9 +51,11 @@ export function App({ store, services }) {
             <I18nextProvider i18n={i18n}>
               <ThemeProvider>
                 <ToastProvider>
-                  <DialogProvider>
-                    <AppContent />
-                  </DialogProvider>
+                  <ModalProvider>
+                    <DialogProvider>
+                      <AppContent />
+                    </DialogProvider>
+                  </ModalProvider>
                 </ToastProvider>
               </ThemeProvider>
             </I18nextProvider>

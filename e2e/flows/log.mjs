@@ -52,6 +52,21 @@ export const flows = [
     },
   },
   {
+    name: 'dragging an edited sheet down asks first',
+    async run(page) {
+      await pressButton(page, /^Lease Dispute/);
+      await pressButton(page, 'More time');
+      const { x, y } = await page
+        .getByRole('heading', { name: 'Edit entry' })
+        .boundingBox();
+      await page.mouse.move(x + 170, y - 10);
+      await page.mouse.down();
+      await page.mouse.move(x + 170, y + 300, { steps: 15 });
+      await page.mouse.up();
+      await page.getByText('Discard your changes?').waitFor();
+    },
+  },
+  {
     name: 'the desktop preview shows the app in a phone frame',
     frame: 'phone',
     device: { width: 1280, height: 900 },

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { applySuggestion, getSuggestions } from '../domain/parsing/suggestions';
 import { applyTextEdit } from '../domain/triggerWords/inlineExpansion';
@@ -15,6 +15,7 @@ export function useShorthandInput({ text, expandedSpans, onChange }) {
   const triggerWords = useSelector(selectTriggerWords);
   const [reportedCursorIndex, setReportedCursorIndex] = useState(Infinity);
   const [selection, setSelection] = useState(undefined);
+  const staleCursorIndexRef = useRef(null);
   const cursorIndex = Math.min(reportedCursorIndex, text.length);
 
   // The selection is set for one render only, so that the user can move the cursor afterwards.
@@ -49,6 +50,22 @@ export function useShorthandInput({ text, expandedSpans, onChange }) {
       triggerWords,
     });
 
+  function handleChangeText(nextText) {
+    const edit = editText(nextText);
+    const addedLength = edit.text.length - nextText.length;
+    staleCursorIndexRef.current =
+      edit.cursorIndex === null ? null : edit.cursorIndex - addedLength;
+    commitEdit(edit);
+  }
+
+  // After an expansion, iOS still reports the cursor of the text before it.
+  function handleSelectionChange({ nativeEvent }) {
+    if (nativeEvent.selection.end !== staleCursorIndexRef.current) {
+      setReportedCursorIndex(nativeEvent.selection.end);
+    }
+    staleCursorIndexRef.current = null;
+  }
+
   /** Types `;`, `@` or `#` at the cursor, after a space when it would touch a word. */
   function insertPrefix(prefix) {
     const textBefore = text.slice(0, cursorIndex);
@@ -69,9 +86,8 @@ export function useShorthandInput({ text, expandedSpans, onChange }) {
     inputProps: {
       value: text,
       selection,
-      onChangeText: nextText => commitEdit(editText(nextText)),
-      onSelectionChange: event =>
-        setReportedCursorIndex(event.nativeEvent.selection.end),
+      onChangeText: handleChangeText,
+      onSelectionChange: handleSelectionChange,
     },
   };
 }

@@ -5,7 +5,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useDictation } from '../context/DictationContext';
 import { useTheme } from '../context/ThemeContext';
 import { ListeningPanel } from '../screens/Log/ListeningPanel';
 import { ReviewSheet } from '../screens/Review/ReviewSheet';
@@ -53,6 +55,7 @@ export function RootNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const navigationRef = useNavigationContainerRef();
+  const isListening = useDictation().session !== null;
   const handleReady = useReminderNavigation(navigationRef);
   const hasSeenWelcome = useSelector(
     state => selectSettings(state).hasSeenWelcome,
@@ -64,16 +67,25 @@ export function RootNavigator() {
       theme={navigationTheme}
       onReady={handleReady}
     >
-      <Stack.Navigator
-        initialRouteName={hasSeenWelcome ? 'Tabs' : 'Welcome'}
-        screenOptions={SCREEN_OPTIONS}
+      {/* Screen readers must not reach the screens under the listening panel. */}
+      <View
+        collapsable={false}
+        aria-hidden={isListening}
+        style={styles.screens}
       >
-        {Object.entries(ROUTES).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Navigator>
+        <Stack.Navigator
+          initialRouteName={hasSeenWelcome ? 'Tabs' : 'Welcome'}
+          screenOptions={SCREEN_OPTIONS}
+        >
+          {Object.entries(ROUTES).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </View>
       <ListeningPanel />
       <ReviewSheet />
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

@@ -1,10 +1,11 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { toCalendarDate, toLocalDate } from '../../domain/dates/calendarDate';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import {
   selectLocale,
   selectWeekStartsOn,
@@ -25,26 +26,6 @@ const MODES = {
   },
 };
 
-/** The library reopens its dialog and resets the user's choice when a handler changes, so these stay the same. */
-function AndroidPicker({ mode, value, ...handlers }) {
-  const { DateTimePicker } = useServices();
-  const weekStartsOn = useSelector(selectWeekStartsOn);
-  const handlersRef = useRef(handlers);
-  handlersRef.current = handlers;
-  const [stableHandlers] = useState({
-    onValueChange: (event, date) => handlersRef.current.onConfirm(date),
-    onDismiss: () => handlersRef.current.onClose(),
-  });
-  return (
-    <DateTimePicker
-      mode={mode}
-      value={value}
-      firstDayOfWeek={weekStartsOn}
-      {...stableHandlers}
-    />
-  );
-}
-
 /** The system picker, shown while mounted. value is `YYYY-MM-DD`, or `HH:mm` when mode is 'time'. */
 export function DatePickerDialog({
   title,
@@ -57,6 +38,7 @@ export function DatePickerDialog({
   const { DateTimePicker } = useServices();
   const { colors, colorScheme } = useTheme();
   const locale = useSelector(selectLocale);
+  const weekStartsOn = useSelector(selectWeekStartsOn);
 
   const { display, toPickerDate, toValue } = MODES[mode];
   const [pickerDate, setPickerDate] = useState(() => toPickerDate(value));
@@ -66,14 +48,21 @@ export function DatePickerDialog({
     onChange(toValue(date));
   }
 
+  // The Android dialog reopens and resets the user's choice whenever a handler changes.
+  const handleAndroidChange = useStableCallback((event, date) =>
+    confirmDate(date),
+  );
+  const handleAndroidDismiss = useStableCallback(onClose);
+
   // On Android the component opens its own dialog; on iOS it is a view.
   if (Platform.OS === 'android') {
     return (
-      <AndroidPicker
+      <DateTimePicker
         mode={mode}
         value={pickerDate}
-        onConfirm={confirmDate}
-        onClose={onClose}
+        firstDayOfWeek={weekStartsOn}
+        onValueChange={handleAndroidChange}
+        onDismiss={handleAndroidDismiss}
       />
     );
   }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useModalRegistration } from '../../context/ModalContext';
 import { useStyles } from '../../hooks/useStyles';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
@@ -19,7 +20,9 @@ export function Dialog({
 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const isMotionReduced = useReducedMotion();
+  // On iOS, a sheet or share sheet that changes during the fade leaves a modal that blocks every touch.
+  const isAnimated = !useReducedMotion() && Platform.OS !== 'ios';
+  useModalRegistration(true);
   const defaultCancelLabel = t(confirmLabel ? 'common.cancel' : 'common.ok');
 
   return (
@@ -27,7 +30,7 @@ export function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      animationType={isAnimated ? 'fade' : 'none'}
       onRequestClose={onCancel}
     >
       <ScrollView

@@ -1,14 +1,22 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { DialogProvider } from '../../context/DialogContext';
+import {
+  useModalCount,
+  useModalRegistration,
+} from '../../context/ModalContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useStyles } from '../../hooks/useStyles';
 import { MAX_COLUMN_WIDTH, RADII } from '../../theme/metrics';
 import { DialogHost } from './DialogHost';
 import { ToastHost } from './ToastHost';
+
+// The library reports closing before the native modal has been dismissed.
+const NATIVE_DISMISS_MS = 50;
 
 function ControlledSheet({
   isOpen,
@@ -22,6 +30,9 @@ function ControlledSheet({
   const confirmDiscard = useConfirmDiscard();
   const sheetRef = useRef(null);
   const isClosedByParentRef = useRef(false);
+  const [isPresented, setIsPresented] = useState(false);
+  const modalCount = useModalCount();
+  useModalRegistration(isPresented);
 
   // The sheet keeps showing its last content while it slides away.
   const contentRef = useRef(null);
@@ -30,34 +41,32 @@ function ControlledSheet({
   }
 
   useEffect(() => {
-    if (isOpen) {
+    if (isOpen && !isPresented && modalCount === 0) {
+      setIsPresented(true);
       sheetRef.current.show();
-    } else if (sheetRef.current.isOpen()) {
+    } else if (!isOpen && sheetRef.current.isOpen()) {
       isClosedByParentRef.current = true;
       sheetRef.current.hide();
     }
-  }, [isOpen]);
+  }, [isOpen, isPresented, modalCount]);
 
-  function handleRequestClose() {
+  const handleRequestClose = useStableCallback(() => {
     if (hasUnsavedChanges) {
       confirmDiscard().then(
         isConfirmed => isConfirmed && sheetRef.current.hide(),
       );
     }
     return !hasUnsavedChanges;
-  }
+  });
 
-  // The library calls the handler of the render in which closing began, so it reads current props from a ref.
-  const handleClosedRef = useRef(null);
-  handleClosedRef.current = () => {
+  const handleDismissed = useStableCallback(() => {
     const wasReopened = isClosedByParentRef.current && isOpen;
     isClosedByParentRef.current = false;
-    if (wasReopened) {
-      setTimeout(() => sheetRef.current?.show());
-    } else {
+    setIsPresented(false);
+    if (!wasReopened) {
       onClose();
     }
-  };
+  });
 
   return (
     <ActionSheet
@@ -71,7 +80,7 @@ function ControlledSheet({
       indicatorStyle={styles.indicator}
       backdropProps={{ role: 'button', 'aria-label': t('common.close') }}
       onRequestClose={handleRequestClose}
-      onClose={() => handleClosedRef.current()}
+      onClose={() => setTimeout(handleDismissed, NATIVE_DISMISS_MS)}
       ExtraOverlayComponent={<ToastHost isAtTop />}
     >
       <View style={[styles.content, !isOpen && styles.closing]}>
@@ -85,9 +94,9 @@ function ControlledSheet({
 /**
  * A bottom sheet whose children are usually one SheetPage. onClose runs after
  * the sheet has closed, whether the user dismissed it or isOpen became false;
- * it must set isOpen to false. Navigate or open another sheet only from there,
- * because iOS cannot present one modal while it dismisses another. For the same
- * reason a sheet hosts its own dialogs.
+ * it must set isOpen to false. iOS presents one modal at a time, so a sheet
+ * waits for other modals to close, hosts its own dialogs, and navigates only
+ * from onClose.
  */
 export function Sheet(props) {
   return (

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useTheme } from '../../context/ThemeContext';
 import { useStyles } from '../../hooks/useStyles';
@@ -59,6 +59,8 @@ export function SwipeRow({
 
   function closeAndRun(runAction) {
     swipeableRef.current.close();
+    // The keyboard would cover the toast that offers Undo.
+    Keyboard.dismiss();
     runAction();
   }
 

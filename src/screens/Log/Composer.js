@@ -98,6 +98,7 @@ export function Composer({ date }) {
             placeholder={t('log.typeEntry')}
             multiline
             blurOnSubmit
+            autoCorrect={false}
             enterKeyHint="go"
             onSubmitEditing={submitEntry}
             onFocus={() => setIsFocused(true)}

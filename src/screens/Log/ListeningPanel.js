@@ -53,7 +53,7 @@ function ActivePanel({ session, stop, cancel }) {
   }, [stop]);
 
   return (
-    <View aria-modal style={styles.scrim}>
+    <View style={styles.scrim}>
       <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
         <View style={styles.statusRow}>
           <Dot color="danger" />

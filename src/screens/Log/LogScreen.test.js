@@ -125,6 +125,17 @@ describe('the entry field', () => {
     expect(screen.getByRole('switch', { name: 'Billable' })).not.toBeChecked();
   });
 
+  test('types a prefix after an expansion although iOS reports the earlier cursor', async () => {
+    await renderApp();
+    fireEvent(screen.getByLabelText(FIELD), 'focus');
+    await typeText(FIELD, ';prep ');
+    fireEvent(screen.getByLabelText(FIELD), 'selectionChange', {
+      nativeEvent: { selection: { start: 6, end: 6 } },
+    });
+    await press('@ Project');
+    expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('Prepare for @');
+  });
+
   test('completes a project name from a suggestion', async () => {
     await renderWithEntries([]);
     await typeText(FIELD, '@le');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   createEntry,
   HARBOR_RECORDS,
@@ -13,6 +13,7 @@ import {
   typeText,
 } from '../../../test/renderApp';
 import { MS_PER_MINUTE, toRunning } from '../../domain/timers/timer';
+import { resumeTimer } from '../../store/timers/timerThunks';
 
 const NOW_MS = new Date(`${TODAY}T10:00:00`).getTime();
 
@@ -120,4 +121,14 @@ test('a timer over 24 hours must be corrected', async () => {
   expect(listLiveEntries(app)).toMatchObject([
     { state: 'saved', durationMin: 120 },
   ]);
+});
+
+test('resuming a long timer closes the review of its earlier duration', async () => {
+  const { store } = await renderWithEntries([
+    createTimer({ elapsedMin: 9 * 60 }),
+  ]);
+  await press('Stop Lease Dispute');
+  act(() => store.dispatch(resumeTimer('entry')));
+  await advanceTime();
+  expect(store.getState().drafts).toEqual({});
 });

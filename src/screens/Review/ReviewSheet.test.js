@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   createEntry,
   HARBOR,
@@ -20,6 +20,8 @@ import {
   restartApp,
   typeText,
 } from '../../../test/renderApp';
+import { changeEntry } from '../../store/entries/entryThunks';
+import { reviewNewEntry } from '../../store/review/openReview';
 
 const PRO_BONO = {
   id: 'clinic',
@@ -199,6 +201,32 @@ describe('editing an entry', () => {
     expect(listLiveEntries(app)).toMatchObject([
       { id: 'entry', durationMin: 36 },
     ]);
+  });
+
+  test('keeps a change that another device made to another field', async () => {
+    const app = await reviewEntry(createEntry());
+    act(() =>
+      app.store.dispatch(changeEntry('entry', { narrative: 'Synced' })),
+    );
+    await press('More time');
+    await press('Save');
+    expect(listLiveEntries(app)).toMatchObject([
+      { narrative: 'Synced', durationMin: 36 },
+    ]);
+  });
+
+  test('waits for an open dialog to close', async () => {
+    const { store } = await renderApp({
+      records: { ...RECORDS, entries: [createEntry()] },
+    });
+    await press('Today');
+    act(() => store.dispatch(reviewNewEntry({})));
+    await advanceTime();
+    expect(
+      screen.queryByText('Review entry', { includeHiddenElements: true }),
+    ).toBeNull();
+    await press('Cancel');
+    expect(screen.getByText('Review entry')).toBeOnTheScreen();
   });
 
   test('asks before dropping changes', async () => {

@@ -30,3 +30,6 @@ export const selectDraft = (state, draftId) => state.drafts[draftId];
 export const selectDrafts = createSelector([state => state.drafts], drafts =>
   Object.values(drafts),
 );
+
+export const selectEntryDraft = (state, entryId) =>
+  selectDrafts(state).find(draft => draft.entryId === entryId);

@@ -1,3 +1,4 @@
+import omitBy from 'lodash-es/omitBy';
 import {
   canRememberName,
   hasUserInput,
@@ -105,20 +106,29 @@ function getTimeChanges(draft, entry) {
     : toPaused(elapsedMs);
 }
 
+/** Keeps an edit from reverting what sync changed in the other fields meanwhile. */
+function omitUnchangedFields(fields, { initial }) {
+  const initialFields = { ...initial, billable: initial.explicitBillable };
+  return omitBy(fields, (value, name) => value === initialFields[name]);
+}
+
 /** Saves a draft as its mode says. Returns false when it is invalid or already saved. */
 export function saveDraft(draftId) {
   return finishDraft(
     draftId,
     validateDraft,
     (draft, fields) => (dispatch, getState) => {
-      const timeChanges = getTimeChanges(
-        draft,
-        selectEntry(getState(), draft.entryId),
-      );
+      const entry = selectEntry(getState(), draft.entryId);
+      const changedFields =
+        entry && !entry.deleted ? omitUnchangedFields(fields, draft) : fields;
       dispatch(
         saveRecords({
           entries: [
-            { id: draft.entryId ?? createId(), ...fields, ...timeChanges },
+            {
+              id: entry?.id ?? createId(),
+              ...changedFields,
+              ...getTimeChanges(draft, entry),
+            },
           ],
         }),
       );

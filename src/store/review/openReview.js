@@ -1,3 +1,4 @@
+import pick from 'lodash-es/pick';
 import {
   createDraft,
   getEntryFields,
@@ -9,7 +10,12 @@ import {
   isTimer,
 } from '../../domain/timers/timer';
 import { selectToday } from '../device/deviceSlice';
-import { draftRemoved, draftsAdded, selectDrafts } from '../drafts/draftsSlice';
+import {
+  draftChanged,
+  draftRemoved,
+  draftsAdded,
+  selectEntryDraft,
+} from '../drafts/draftsSlice';
 import { createId } from '../records/saveRecords';
 import { selectSettings } from '../settings/settingsSlice';
 import { reviewOpened } from './reviewSlice';
@@ -38,9 +44,7 @@ export function reviewEntry(
 ) {
   return (dispatch, getState) => {
     // A draft of this entry remains when the app was killed during an edit.
-    const previousDraft = selectDrafts(getState()).find(
-      draft => draft.entryId === entry.id,
-    );
+    const previousDraft = selectEntryDraft(getState(), entry.id);
     if (previousDraft?.mode === mode && isDraftEdited(previousDraft)) {
       dispatch(reviewOpened([previousDraft.id]));
       return;
@@ -52,16 +56,26 @@ export function reviewEntry(
     const durationMin = isTimer(entry)
       ? getBilledMinutes(getElapsedMs(entry, Date.now()), roundingMin)
       : entry.durationMin;
-    const { narrative } =
-      previousDraft && isDraftEdited(previousDraft) ? previousDraft : entry;
+
     dispatch(
       reviewNewEntry({
         ...getEntryFields(entry),
-        narrative,
         durationMin,
         mode,
         entryId: entry.id,
       }),
     );
+    if (
+      previousDraft &&
+      previousDraft.narrative !== previousDraft.initial.narrative
+    ) {
+      const { id } = selectEntryDraft(getState(), entry.id);
+      dispatch(
+        draftChanged({
+          id,
+          ...pick(previousDraft, ['narrative', 'expandedSpans']),
+        }),
+      );
+    }
   };
 }

@@ -8,6 +8,7 @@ import {
   toStopped,
 } from '../../domain/timers/timer';
 import { selectToday } from '../device/deviceSlice';
+import { draftRemoved, selectEntryDraft } from '../drafts/draftsSlice';
 import { selectTimers } from '../entries/entrySelectors';
 import { changeEntry } from '../entries/entryThunks';
 import { createId } from '../records/saveRecords';
@@ -66,6 +67,11 @@ export function resumeTimer(entryId) {
     const timer = findTimer(getState(), entryId);
     if (timer?.state === 'paused') {
       dispatch(changeEntry(entryId, toRunning(timer.elapsedMs, Date.now())));
+      // A review that was opened to stop the timer holds a duration that is now too short.
+      const draft = selectEntryDraft(getState(), entryId);
+      if (draft?.mode === 'stopTimer') {
+        dispatch(draftRemoved(draft.id));
+      }
     }
   };
 }
