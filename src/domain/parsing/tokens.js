@@ -41,7 +41,7 @@ function isPause(gap, previousToken) {
   }
   const isAbbreviation =
     ABBREVIATIONS.has(previousToken.key) ||
-    /^(?:[A-Z]\.)*[A-Z]$/.test(previousToken.text);
+    /^[A-Z]$|^[A-Za-z](?:\.[A-Za-z])+$/.test(previousToken.text);
   return PAUSE_PATTERN.test(isAbbreviation ? gap.replace(/^\./, '') : gap);
 }
 

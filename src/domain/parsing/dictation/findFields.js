@@ -26,7 +26,7 @@ function ownsItsWords(tokens, name) {
   }
   return name.similarity === 1
     ? name.isWhole || name.wordCount > 1
-    : name.isWhole && name.wordCount > 1;
+    : name.isWhole && name.wordCount > 1 && !name.isOrdinary;
 }
 
 function isLikelyName(name) {

@@ -29,6 +29,8 @@ describe('connectors', () => {
   test.each([
     'prepare privilege log',
     'review bill',
+    'benchmark nurse spend',
+    'prepare new entry for the docket',
     'finalize and file',
     'circulate draft to all',
     'check the filing and report on it',

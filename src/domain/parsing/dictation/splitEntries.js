@@ -2,6 +2,7 @@ import maxBy from 'lodash-es/maxBy';
 import { findPhrases, skipPhrase } from '../phrases';
 import { ENTRY_SEPARATORS, SEQUENCE_MARKERS } from '../wordLists/connectors';
 import { DETERMINERS, PREPOSITIONS } from '../wordLists/grammarWords';
+import { DOCUMENT_VERBS } from '../wordLists/narrativeWords';
 import { listWithCorrected } from './corrections';
 import { CERTAIN_DURATION_SCORE } from './durations/scoreDuration';
 import { isConnector } from './layout';
@@ -26,6 +27,7 @@ export function findStatedSeparators(tokens) {
     const isInSentence =
       PREPOSITIONS.has(previousKey) ||
       DETERMINERS.has(previousKey) ||
+      (DOCUMENT_VERBS.has(previousKey) && tokens[start].key !== 'next') ||
       (start > 0 &&
         !tokens[start].followsPause &&
         DETERMINERS.has(tokens[start].key)) ||

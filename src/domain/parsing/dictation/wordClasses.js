@@ -1,6 +1,7 @@
 import { CONNECTOR_WORDS } from '../wordLists/connectors';
 import { PREPOSITIONS } from '../wordLists/grammarWords';
 import {
+  IRREGULAR_PAST_FORMS,
   ORDINARY_WORDS,
   VERB_LIKE_NOUNS,
   WORK_WORDS,
@@ -11,6 +12,12 @@ export function isVerbForm(key) {
     /^[a-z]{2,}(?:ed|ing)$/.test(key) &&
     !VERB_LIKE_NOUNS.has(key) &&
     !PREPOSITIONS.has(key)
+  );
+}
+
+export function isPastTense(key) {
+  return (
+    IRREGULAR_PAST_FORMS.has(key) || (key.endsWith('ed') && isVerbForm(key))
   );
 }
 
@@ -32,6 +39,6 @@ export function isOrdinaryWord(key) {
     CONNECTOR_WORDS.has(key) ||
     ORDINARY_WORDS.has(key.replace(/ies$/, 'y').replace(/s$/, '')) ||
     PREPOSITIONS.has(key) ||
-    (key.endsWith('ed') && isVerbForm(key))
+    isPastTense(key)
   );
 }

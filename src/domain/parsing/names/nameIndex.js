@@ -61,6 +61,16 @@ function listLabels(clients, projects) {
     addLabel('number', project.matterNumber, [project]);
     project.aliases?.forEach(alias => addLabel('name', alias, [project]));
   }
+  // People say "matter 7015" for "M-7015", unless that is another project's number.
+  const matterNumbers = new Set(projects.map(project => project.matterNumber));
+  for (const project of projects) {
+    const digits = /^[a-z]+\W?(\d.{2,})$/i.exec(
+      project.matterNumber ?? '',
+    )?.[1];
+    if (digits && !matterNumbers.has(digits)) {
+      addLabel('number', digits, [project]);
+    }
+  }
   const projectsByClientId = groupBy(projects, 'clientId');
   for (const { id, name } of clients) {
     addLabel('client', name, projectsByClientId[id] ?? [], [id]);

@@ -4,7 +4,11 @@
  */
 import { getNameKey } from '../../text/normalizeText';
 
-import { NAME_SPELLINGS, NUMBER_SEPARATORS } from '../wordLists/nameWords';
+import {
+  NAME_HOMOPHONES,
+  NAME_SPELLINGS,
+  NUMBER_SEPARATORS,
+} from '../wordLists/nameWords';
 import {
   NUMBER_WORDS,
   ORDINAL_WORDS,
@@ -81,7 +85,8 @@ function appendToken({ key, zeroCount }, token, wordKey) {
  * @returns {{ key: string, end: number }[]}
  */
 export function listReadings(tokens, wordKeys, start) {
-  const readings = [];
+  const homophone = NAME_HOMOPHONES.get(tokens[start].key);
+  const readings = homophone ? [{ key: homophone, end: start + 1 }] : [];
   const maxEnd = Math.min(tokens.length, start + MAX_SPELLED_TOKEN_COUNT);
   let reading = { key: '', zeroCount: 0 };
   for (let index = start; index < maxEnd; index += 1) {

@@ -11,6 +11,7 @@ const MIN_WORD_LENGTH = 3;
 const MAX_WORD_LENGTH = 32;
 const MIN_MISSPELLED_LENGTH = 4;
 const PREFIX_LENGTH = 5;
+const MAX_LENGTH_DIFFERENCE = 3;
 // Homophones can share few letters ("writes", "rights").
 const SOUND_SIMILARITY_BONUS = 0.15;
 const MIN_SOUND_SIMILARITY = 0.62;
@@ -108,9 +109,15 @@ export function shortlistWords(index, heardWord, { isSoundOnly }) {
         ?.forEach(word => shortlist.set(word, false));
     }
   }
+  const sound = getSoundKey(heardWord);
+  // Many unrelated words share one sound: "today" and "due".
   index.wordsBySound
-    .get(getSoundKey(heardWord))
-    ?.filter(word => Math.abs(word.length - heardWord.length) <= 3)
+    .get(sound)
+    ?.filter(
+      word =>
+        Math.abs(word.length - heardWord.length) <= MAX_LENGTH_DIFFERENCE &&
+        (sound.length > 1 || word[0] === heardWord[0]),
+    )
     .forEach(word => shortlist.set(word, true));
   shortlist.delete(heardWord);
   return shortlist;

@@ -58,13 +58,6 @@ function listRarePostings(nameIndex, key) {
     : postings;
 }
 
-function keepSimilarWords(key, words, minSimilarity) {
-  return words
-    .filter(word => word !== key && word?.[0] === key[0])
-    .map(word => ({ word, similarity: scoreSimilarity(key, word, false) }))
-    .filter(({ similarity }) => similarity >= minSimilarity);
-}
-
 /**
  * Looks up wordKeys[index] in the labels that contain the word before or after
  * it. Those labels are the shortlist: "condo conversation", "Everhart workout".
@@ -74,15 +67,23 @@ export function lookUpByNeighbors(nameIndex, wordKeys, index) {
   if (key.length < MIN_CONFIRMED_WORD_LENGTH || !isSpeakable(key)) {
     return [];
   }
-  const laterWords = listRarePostings(nameIndex, wordKeys[index - 1]).map(
-    ({ label, wordEnd }) => label.words[wordEnd],
-  );
-  const earlierWords = listRarePostings(nameIndex, wordKeys[index + 1]).map(
-    ({ label, wordStart }) => label.words[wordStart - 1],
-  );
-  return [
-    ...keepSimilarWords(key, laterWords, MIN_SIMILARITY),
-    // The earlier word is usually the one that tells two names apart.
-    ...keepSimilarWords(key, earlierWords, MIN_MISSPELLED_SIMILARITY),
+  const expectedWords = [
+    ...listRarePostings(nameIndex, wordKeys[index - 1]).map(
+      ({ label, wordEnd }) => ({ label, wordIndex: wordEnd }),
+    ),
+    ...listRarePostings(nameIndex, wordKeys[index + 1]).map(
+      ({ label, wordStart }) => ({ label, wordIndex: wordStart - 1 }),
+    ),
   ];
+  return expectedWords.flatMap(({ label, wordIndex }) => {
+    const word = label.words[wordIndex];
+    const similarity =
+      word !== key && word?.[0] === key[0]
+        ? scoreSimilarity(key, word, false)
+        : 0;
+    // The first word is usually the one that tells two names apart.
+    const minSimilarity =
+      wordIndex === 0 ? MIN_MISSPELLED_SIMILARITY : MIN_SIMILARITY;
+    return similarity >= minSimilarity ? [{ word, similarity }] : [];
+  });
 }

@@ -33,7 +33,7 @@ export const CONNECTOR_WORDS = createWordSet(`
   about around roughly approximately approx maybe probably like just only almost
   nearly another additional more say think guess reckon believe
   please thanks thank ok okay alright right well yeah yes hey oh now anyway
-  basically again there here
+  basically again there here though forgot
 `);
 
 /** Connector words with which a narrative can also start. */
@@ -62,24 +62,29 @@ export const APPROXIMATORS = createPhraseSet([
   'something|somewhere like|around',
   'i think|guess|reckon|believe',
   'id|lets|i_would say',
-  '[lets] call it',
+  '[lets] call it|that',
 ]);
 
 /** These state time worked, whatever surrounds them. */
 export const DURATION_LEAD_INS = createPhraseSet([
-  `[${SUBJECT}] [just|also|only|probably] spent|spend [the_last|the_past|the_next]`,
+  `[${SUBJECT}] [just|also|only|probably] spent [the_last|the_past]`,
+  `${SUBJECT} spend`,
   `${SUBJECT} [just|also] worked|put_in|billed|logged|clocked|did [for]`,
   'spending|taking|lasting|totaling|totalling|totaled',
+  `[${SUBJECT}|it|that] ended_up|wound_up spending|taking|being [me]`,
+  '[i|it|that] must_have|mustve spent|taken|been [me]',
+  `${SUBJECT} burned|devoted|dedicated`,
   'came|comes [out] to',
   '[it|that|which] adds|added up to',
   '[it|that|this|which|it_all|that_all|all_that|all_of_that|all_of_it|the_whole_thing|whole_thing|that_one] [only|probably] took|lasted [me|us]',
-  'it|that|this|which ran|came_to|comes_to|came_out_to|takes',
+  'it|that|this|which ran|ate_up|took_up|came_to|comes_to|came_out_to|takes',
   `${STATEMENT}|thatll_be|that_will_be|that_would_be|that_should_be`,
   'total_time|time_spent|my_time|total_time_spent|duration [is|was|of]',
   '[the] time|total is|was',
   'put me|it|that|this [down] for|as|at',
   `bill|log|record|book|enter|mark ${OBJECT} [down] [as|at|for]`,
   'put down|in',
+  `[${SUBJECT}] just finished|wrapped_up|did`,
   'give me',
 ]);
 
@@ -91,14 +96,17 @@ export const DURATION_COMMANDS = createPhraseSet([
 export const WORDS_BEFORE_COMMAND_NOUN = createWordSet(`
   privilege call activity error change work issues medical court public appellate
   tax utility legal final monthly proposed eeoc criminal late service case client
-  closing minute bankruptcy and of
+  closing minute bankruptcy risk issue decision action defect audit exception access search
+ contact communication correspondence document redaction phone time comment request
+ property personnel hospital water evidentiary administrative
+ and of
 `);
 
 export const DURATION_TRAILERS = createPhraseSet([
   '[in] total',
   'in all',
   'all told|in|together',
-  'altogether|overall|spent|worked|ish|tops|flat|exactly|roughly|approximately',
+  'altogether|overall|spent|ish|tops|flat|exactly|roughly|approximately',
   'or so|thereabouts',
   'give or take',
   'more or less',
@@ -106,6 +114,8 @@ export const DURATION_TRAILERS = createPhraseSet([
   'id say',
   '[worth] of [my] time',
   'worth',
+  'should cover|do it',
+  'is what it took',
   'for|on that|this|it|that_one|this_one',
 ]);
 
@@ -116,7 +126,7 @@ export const PROJECT_LEAD_INS = createPhraseSet([
   `bill|charge ${OBJECT}`,
   `[it|that|this] [to_be|should_be|can_be|gets|is] ${BILLED} to|under|against`,
   `${STATEMENT} [all|also] for|on|under|in|to`,
-  '[it|that|this|which|that_one|this_one|all_of_that|the_time|time] [all] goes|should_go|can_go|belongs to|on|under|against|in|with',
+  '[it|that|this|which|that_one|this_one|all_of_that|the_time|time] [all] goes|should_go|can_go|belongs|relates to|on|under|against|in|with',
   'all for|on',
   'thats|that_ones|this_ones|that_one_is|this_one_is|that_one_was|this_one_was|that_was|this_was|this_is [all]',
   'on behalf of',
@@ -193,6 +203,8 @@ export const SIGN_OFFS = createPhraseSet([
 export const NARRATIVE_LEAD_INS = createPhraseSet([
   'for|on|of|and|doing',
   '[the] narrative|description is',
+  'what i did was',
+  'the work|task was',
   '[with] [the] narrative|description',
 ]);
 
@@ -204,7 +216,7 @@ export const NARRATIVE_OPENINGS = createPhraseSet([
 
 export const ENTRY_SEPARATORS = createPhraseSet([
   '[and] [then] [the|a] next|new|another|separate [time] entry [is]',
-  '[and] [then] [the] second|third|fourth|last [time] entry [is]',
+  '[and] [then] [the] second|third|fourth [time] entry [is]',
   '[and] one more entry',
 ]);
 

@@ -4,10 +4,11 @@ import { createPhraseSet, createWordSet } from '../phrases';
 export const ABBREVIATIONS = createWordSet(`
   v vs mr mrs ms dr st no nos mt ft jr sr sec ex exh art para ch dkt
   jan feb mar apr jun jul aug sep sept oct nov dec approx
+  det sgt lt capt prof hon atty ofc gov sen rep
 `);
 
 export const HESITATIONS = createPhraseSet([
-  'um|umm|ummm|uh|uhh|uhm|er|erm|ah|ahh|eh|hm|hmm|mm|mmm',
+  'um|umm|ummm|uh|uhh|uhm|er|erm|ah|ahh|eh|hm|hmm|mm|mmm|ugh|whew|phew|huh',
   'you know',
   'lets see',
   'let me see|think',
@@ -34,7 +35,9 @@ export const PREPOSITIONS = createWordSet(`
 `);
 
 export const TITLES = createWordSet(`
-  mr mrs ms miss mister dr doctor judge justice attorney professor
+  mr mrs ms miss mister dr doctor judge justice attorney professor prof
+  det detective sgt sergeant lt lieutenant capt captain hon atty ofc gov governor
+  sen senator rep mayor
 `);
 
 /** A phrase does not end on one of these: the number after it belongs to it. */

@@ -49,5 +49,18 @@ export const FINAL_NUMERALS = new Map([
   ['x', '10'],
 ]);
 
+/** What a recognizer writes for a spoken letter or number in a name, as in "series bee". */
+export const NAME_HOMOPHONES = new Map([
+  ['be', 'b'],
+  ['bee', 'b'],
+  ['see', 'c'],
+  ['sea', 'c'],
+  ['dee', 'd'],
+  ['won', '1'],
+  ['too', '2'],
+  ['tree', '3'],
+  ['ate', '8'],
+]);
+
 /** Spoken punctuation inside a matter number. */
 export const NUMBER_SEPARATORS = createWordSet('dash hyphen slash dot');

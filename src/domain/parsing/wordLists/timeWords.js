@@ -10,7 +10,7 @@ export const UNIT_ADJECTIVES = createPhraseSet([
 
 /** An amount of time after one of these is something the work is about. */
 export const WORDS_BEFORE_NARRATIVE_TIME = createWordSet(`
-  the its his her their than within every each per of after before by first last
+  the its his their than within every each per of after before by first last
   next past exceed exceeds exceeding exceeded least only between to from with
   re regarding concerning requiring requires required allowing allows
 `);
@@ -111,7 +111,7 @@ export const WORDS_BEFORE_NARRATIVE_DATE = createWordSet(`
   the a an of from for by to since until till through before after between than
   about re regarding and or next is are was were due dated filed entered issued
   served signed executed received sent produced held set scheduled noticed
-  effective expiring ending ended starting beginning occurred raised
+  effective expiring ending ended starting beginning occurred raised made am pm noon
 `);
 
 /** "Prepare for the hearing on Monday" does not say when the work was done. */

@@ -29,6 +29,9 @@ test.each([
   'January 5 hearing transcript',
   'confirm that the brief is due on Monday',
   'the first draft of the brief',
+  'attend hearing on January 5',
+  'review bills from 1/6 to 1/11',
+  'plan the outage until 8 a.m. Monday',
 ])('keeps the date in "%s" in the narrative', narrative => {
   expect(parseSpokenDraft(`lease dispute 2 hours ${narrative}`)).toMatchObject({
     date: TODAY,

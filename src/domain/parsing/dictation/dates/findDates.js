@@ -9,7 +9,7 @@ import {
 } from '../../wordLists/timeWords';
 import { isField } from '../layout';
 import { scanTokens } from '../tokenRanges';
-import { isNarrativeOpener, isVerbForm } from '../wordClasses';
+import { isNarrativeOpener, isPastTense, isVerbForm } from '../wordClasses';
 import { readDate } from './dateGrammar';
 
 // A date further back is more likely an upcoming or historic one that the work is about.
@@ -55,16 +55,23 @@ function isFollowedByClause(tokens, { end, form, hasOn }) {
   );
 }
 
-function isAboutOtherEvent(tokens, { outerStart }) {
+function listClauseKeys(tokens, { outerStart }) {
   return tokens
     .slice(Math.max(0, outerStart - CLAUSE_WINDOW), outerStart)
-    .some(token => WORDS_ABOUT_OTHER_EVENTS.has(token.key));
+    .map(token => token.key);
 }
 
 /** Returns whether the date stands with the other fields, or is announced as the work date. */
 function isStatedDate(tokens, mention, surroundings) {
   const { before, after, followsPause, precedesPause } = surroundings;
   const endsPhrase = after !== null || precedesPause;
+  // In "from 9/1 to 9/30" one narrative date stands next to another.
+  if (
+    before?.type === 'date' &&
+    WORDS_BEFORE_NARRATIVE_DATE.has(getPreviousKey(tokens, mention.start))
+  ) {
+    return false;
+  }
   if (before) {
     return mention.isRecent
       ? endsPhrase || isFollowedByClause(tokens, mention)
@@ -84,12 +91,19 @@ function isLikelyDate(tokens, mention, { before, after }) {
     return false;
   }
   const isTrailing = after !== null;
+  const clauseKeys = listClauseKeys(tokens, mention);
+  const isAboutOtherEvent = clauseKeys.some(key =>
+    WORDS_ABOUT_OTHER_EVENTS.has(key),
+  );
   if (form === 'relative') {
-    return isTrailing || !isAboutOtherEvent(tokens, mention);
+    return isTrailing || !isAboutOtherEvent;
   }
+  // "Met the executor on January 5" dates the work; "attend hearing on January 5" identifies a hearing.
   const isAdverbial =
-    form === 'weekday' ? isTrailing || hasOn : isTrailing && hasOn;
-  return isAdverbial && !isAboutOtherEvent(tokens, mention);
+    form === 'weekday'
+      ? isTrailing || hasOn
+      : isTrailing && hasOn && clauseKeys.some(isPastTense);
+  return isAdverbial && !isAboutOtherEvent;
 }
 
 /** Keeps the mentions that say when the work was done, each with isCertain. */

@@ -78,7 +78,9 @@ function isBareMinutes(tokens, start, { value, end }) {
   const isCount =
     CALENDAR_UNITS.has(next.key) ||
     next.key === 'page' ||
-    (/[^su]s$/.test(next.key) && isOrdinaryWord(next.key));
+    (/[^siu]s$/.test(next.key) &&
+      isOrdinaryWord(next.key) &&
+      !(value % 5 === 0 && isNarrativeOpener(next)));
   const isUsualMinutes =
     value % 5 === 0 || isNarrativeOpener(next) || next.key === MASKED_KEY;
   return (

@@ -59,6 +59,7 @@ test.each([
   'revise section 2.5',
   'moved the hearing from 10:00 to 11:30',
   'prepare for two hour hearing',
+  'summarize three hour deposition',
   'letter about the 48 hours notice',
   'review $2.5 million claim',
 ])('finds no duration in "%s"', narrative => {

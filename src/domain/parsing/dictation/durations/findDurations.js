@@ -10,6 +10,7 @@ import {
 } from '../../wordLists/connectors';
 import { DETERMINERS, REFERENCE_NOUNS } from '../../wordLists/grammarWords';
 import { DOCUMENT_VERBS } from '../../wordLists/narrativeWords';
+import { ORDINAL_WORDS } from '../../wordLists/numberWords';
 import { TIMED_ACTIVITIES } from '../../wordLists/timeWords';
 import { skipLeadIn, skipPhrasesBackward } from '../layout';
 import { isArticle } from '../numbers';
@@ -28,10 +29,14 @@ function isMarkedNumber(tokens, start, end) {
   return hasPrefix || hasSuffix;
 }
 
-/** The first token of "Exhibit A half an hour" and "Exhibit 3 1/2 hour" belongs to the noun. */
-function isReferenceLabel(tokens, index) {
+/** Returns true at "A" in "Exhibit A half an hour", "3" in "Exhibit 3 1/2 hour" and "quarter" in "third quarter an hour". */
+function belongsToPreviousWord(tokens, index) {
+  const previousKey = getPreviousKey(tokens, index);
+  if (tokens[index].key === 'quarter') {
+    return previousKey === 'the' || ORDINAL_WORDS.has(previousKey);
+  }
   return (
-    REFERENCE_NOUNS.has(getPreviousKey(tokens, index)) &&
+    REFERENCE_NOUNS.has(previousKey) &&
     (tokens[index].text === 'A' ||
       (/^\d\/\d$/.test(tokens[index + 1]?.key) &&
         tokens[index + 2]?.key === 'hour'))
@@ -95,7 +100,7 @@ function createMention(tokens, start, duration) {
 export function findDurations(tokens) {
   return scanTokens(tokens, start => {
     const duration =
-      !isReferenceLabel(tokens, start) &&
+      !belongsToPreviousWord(tokens, start) &&
       (readClockRange(tokens, start) ??
         readEstimate(tokens, start) ??
         readDuration(tokens, start));

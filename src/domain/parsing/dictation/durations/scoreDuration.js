@@ -6,6 +6,7 @@ import {
   REFERENCE_NOUNS,
   SECTION_NOUNS,
 } from '../../wordLists/grammarWords';
+import { DOCUMENT_VERBS } from '../../wordLists/narrativeWords';
 import {
   CALENDAR_UNITS,
   MONTHS,
@@ -72,7 +73,20 @@ function isRescheduling(tokens, { start, form }) {
   );
 }
 
-/** "Section 2.5 of" is a reference, but "the summer schedule 1.2" directly before a name is not. */
+/** "The bid schedule" is complete without a number; "revise schedule" and any "section" are not. */
+function isModifiedNoun(tokens, index) {
+  const modifierKey = getPreviousKey(tokens, index);
+  return (
+    ['schedule', 'exhibit', 'item', 'table', 'clause', 'rules'].includes(
+      tokens[index].key,
+    ) &&
+    modifierKey !== undefined &&
+    !PREPOSITIONS.has(modifierKey) &&
+    !DOCUMENT_VERBS.has(modifierKey)
+  );
+}
+
+/** "Section 2.5 of" is a reference, but not a decimal directly before a name. */
 function isReference(tokens, mention, after) {
   const { form, minutes, countsMinutes } = mention;
   const previousKey = getPreviousKey(tokens, mention.outerStart);
@@ -84,7 +98,10 @@ function isReference(tokens, mention, after) {
     return countsMinutes === true;
   }
   return form === 'decimal'
-    ? SECTION_NOUNS.has(previousKey) && minutes >= 60 && !touchesField
+    ? SECTION_NOUNS.has(previousKey) &&
+        minutes >= 60 &&
+        !touchesField &&
+        !isModifiedNoun(tokens, mention.outerStart - 1)
     : REFERENCE_NOUNS.has(previousKey) &&
         FORM_SCORES[form] < FORM_SCORES.decimal;
 }
@@ -96,6 +113,7 @@ function scorePreviousWord(tokens, mention, after) {
     const introducer = tokens[mention.start - (isArticle(previousKey) ? 2 : 1)];
     const isOtherActivity =
       WORDS_BEFORE_OTHER_ACTIVITY.has(introducer?.key) ||
+      DOCUMENT_VERBS.has(introducer?.key) ||
       /['’]s$/.test(introducer?.text);
     return isOtherActivity ? SIDE_SCORES.sentence : SIDE_SCORES.activity;
   }
@@ -147,6 +165,7 @@ export function scoreDuration(tokens, mention, surroundings) {
   // A bare number counts only in "put 2 on the appeal".
   const isAssigned =
     minutes <= MAX_BARE_INTEGER_MINUTES &&
+    getPreviousKey(tokens, start) !== 'at' &&
     ['on', 'to'].includes(getNextKey(tokens, end));
   if (form === 'integer' && !isAssigned) {
     return 0;

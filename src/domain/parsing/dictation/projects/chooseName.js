@@ -22,12 +22,19 @@ export function standsApart({ position }) {
 }
 
 /** In "case administration, point three" the words that resemble a name are all the narrative there is. */
-function isWholeNarrative({ tokens, otherMentions }, name) {
+export function isWholeNarrative({ tokens, names, otherMentions }, name) {
+  const strongNames = names.filter(
+    other => other.isNamed && !isWeakName(other),
+  );
   return (
     isWeakName(name) &&
     !name.position.hasPreposition &&
     !name.position.isAnnounced &&
-    !markNarrativeTokens(tokens, [name, ...otherMentions]).includes(true)
+    !markNarrativeTokens(tokens, [
+      name,
+      ...strongNames,
+      ...otherMentions,
+    ]).includes(true)
   );
 }
 

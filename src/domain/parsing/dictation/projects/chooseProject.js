@@ -2,9 +2,12 @@ import intersection from 'lodash-es/intersection';
 import orderBy from 'lodash-es/orderBy';
 import uniq from 'lodash-es/uniq';
 import { NO_PROJECT } from '../../draft';
-import { chooseName, standsApart } from './chooseName';
+import { chooseName, isWholeNarrative, standsApart } from './chooseName';
 import { STRENGTH, isWeakName } from './nameCandidates';
 import { findUnknownName } from './unknownName';
+
+// A client, a project and a matter number, with room for names inside the narrative.
+const MAX_USED_NAME_COUNT = 8;
 
 function getOnlyItem(items) {
   return items.length === 1 ? items[0] : null;
@@ -28,12 +31,14 @@ function leaveEmpty({ names }, unmatchedRange) {
 }
 
 /** Narrows the projects of name by the other names, as with a client said earlier in the sentence. */
-function narrowProjects(name, names) {
+function narrowProjects(entry, name) {
   let { projects } = name;
   const usedNames = [name];
-  for (const other of rankNames(names)) {
+  for (const other of rankNames(entry.names).slice(0, MAX_USED_NAME_COUNT)) {
     const sharedProjects = intersection(projects, other.projects);
-    const isReliable = other.isNamed || other.strength === STRENGTH.whole;
+    const isReliable = other.isNamed
+      ? !isWholeNarrative(entry, other)
+      : other.strength === STRENGTH.whole;
     if (other !== name && isReliable && sharedProjects.length > 0) {
       const narrows = sharedProjects.length < projects.length;
       if (other.isNamed && (narrows || standsApart(other))) {
@@ -66,12 +71,19 @@ function namesOtherProject(client, { names }, unknownName) {
   );
   const hasUnknownName =
     unknownName?.followsField &&
-    (unknownName.hasMatterNoun || unknownName.precedesField);
+    (unknownName.hasMatterNoun ||
+      (unknownName.precedesField && unknownName.hasNarrative));
   return hasClosedName || hasUnknownName;
 }
 
+function isClearlyNamed(name) {
+  return (
+    name.isNamed && !isWeakName(name) && (name.isWhole || standsApart(name))
+  );
+}
+
 function resolveName(entry, name, hasOtherProject) {
-  const { projects, usedNames } = narrowProjects(name, entry.names);
+  const { projects, usedNames } = narrowProjects(entry, name);
   const isClientOnly = usedNames.every(other => other.isClientOnly);
   const unknownName = isClientOnly ? findUnknownName(entry, usedNames) : null;
   const isRuledOut =
@@ -95,8 +107,7 @@ function resolveName(entry, name, hasOtherProject) {
       candidates: uniq([...projects, ...listCandidates(entry.names)]),
     },
     usedNames,
-    isUncertain:
-      project !== null && (isWeakName(name) || isMisheard || !name.isNamed),
+    isUncertain: project !== null && (isMisheard || !isClearlyNamed(name)),
     unmatchedRange: misheardName ?? (project ? null : unknownName),
   };
 }

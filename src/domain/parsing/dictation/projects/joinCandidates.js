@@ -6,17 +6,25 @@ import { NAME_LINKS } from '../../wordLists/connectors';
 import { appendToMap } from '../../names/appendToMap';
 import { STRENGTH, keepBestMatches, keepIfAny } from './nameCandidates';
 
-/** Returns the best projects of candidate that other names too, by another kind of label. */
+/** Two matches can join when their roles differ. The halves of "Estate of Culpepper" do, since people say "Culpepper estate". */
+function getRole({ label, wordEnd }) {
+  return label.words.includes('of') && label.kind === 'name'
+    ? wordEnd
+    : label.kind;
+}
+
+/** Returns the best projects of candidate that other names too, in another role. */
 function listSharedProjects(candidate, other) {
-  const kindsByProject = new Map();
-  for (const { label } of other.matches) {
-    label.projects.forEach(project =>
-      appendToMap(kindsByProject, project, label.kind),
+  const rolesByProject = new Map();
+  for (const match of other.matches) {
+    const role = getRole(match);
+    match.label.projects.forEach(project =>
+      appendToMap(rolesByProject, project, role),
     );
   }
-  const getSharedProjects = ({ label }) =>
-    label.projects.filter(project =>
-      kindsByProject.get(project)?.some(kind => kind !== label.kind),
+  const getSharedProjects = match =>
+    match.label.projects.filter(project =>
+      rolesByProject.get(project)?.some(role => role !== getRole(match)),
     );
   const sharedMatches = candidate.matches.filter(
     match => getSharedProjects(match).length > 0,
@@ -39,6 +47,7 @@ function joinPair(first, last) {
   return {
     start: first.start,
     end: last.end,
+    wordCount: first.wordCount + last.wordCount,
     strength: Math.min(
       STRENGTH.whole,
       Math.max(first.strength, last.strength) + 1,

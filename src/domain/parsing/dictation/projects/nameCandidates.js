@@ -7,6 +7,7 @@ import { isOrdinaryWord } from '../wordClasses';
 
 /**
  * @typedef {object} NameCandidate What tokens[start, end) would mean as a name.
+ * @property {number} wordCount The words of the label that it matches.
  * @property {number} strength One of STRENGTH.
  * @property {number} similarity 1 is exact.
  * @property {object[]} projects The open projects that fit best.

@@ -7,7 +7,12 @@ import {
   TITLES,
 } from '../../wordLists/grammarWords';
 import { DOCUMENT_VERBS } from '../../wordLists/narrativeWords';
-import { isNarrativeOpener, isOrdinaryWord, isVerbForm } from '../wordClasses';
+import {
+  isNarrativeOpener,
+  isOrdinaryWord,
+  isPastTense,
+  isVerbForm,
+} from '../wordClasses';
 
 /**
  * @typedef {object} NamePosition Where a name stands.
@@ -34,15 +39,21 @@ function hasMatterNoun(tokens, mention, getSurroundings) {
     ...mention,
     outerEnd: end + 1,
   });
+  // In "case administration matter 5273" the noun introduces the number.
+  if (
+    !hasArticle &&
+    !after &&
+    /^(?:\d|number$)/.test(getNextKey(tokens, end + 1))
+  ) {
+    return false;
+  }
   if (key === 'matter' || after || precedesPause) {
     return true;
   }
   if (key === 'file') {
     return hasArticle && isNarrativeOpener(next);
   }
-  return hasArticle
-    ? !COMPOUND_NOUNS.has(next.key)
-    : isVerbForm(next.key) && next.key.endsWith('ed');
+  return hasArticle ? !COMPOUND_NOUNS.has(next.key) : isPastTense(next.key);
 }
 
 /** Returns whether previous makes the name a person's: "Mr. Jones", "K. Smith", "Carol Nguyen". */
@@ -55,7 +66,13 @@ function isPersonName(previous, { isWhole, isClientOnly }) {
     : !isWhole && isFirstName;
 }
 
-function continuesSentence(tokens, mention) {
+/** Returns whether a duration and then a narrative follow the name: "… and solar option point three emailed". */
+function startsNextEntry(tokens, after) {
+  const next = after?.type === 'duration' ? tokens[after.outerEnd] : undefined;
+  return next !== undefined && isNarrativeOpener(next);
+}
+
+function continuesSentence(tokens, mention, after) {
   const { outerStart } = mention;
   if (getPreviousKey(tokens, outerStart) === undefined) {
     return false;
@@ -70,7 +87,7 @@ function continuesSentence(tokens, mention) {
   return (
     PREPOSITIONS.has(key) ||
     (DETERMINERS.has(key) && previous.text !== 'A') ||
-    key === 'and' ||
+    (key === 'and' && !startsNextEntry(tokens, after)) ||
     isObject ||
     isPersonName(previous, mention)
   );
@@ -108,7 +125,7 @@ function describePosition(tokens, mention, surroundings) {
     hasPreposition: hasPreposition || (isLeading && followsTo(tokens, mention)),
     isInSentence:
       !(isLeading || hasPreposition || hasLeadIn || hasLabel) &&
-      continuesSentence(tokens, mention),
+      continuesSentence(tokens, mention, surroundings.after),
   };
 }
 

@@ -8,8 +8,29 @@ import { isOrdinaryWord, isVerbForm } from '../wordClasses';
 import { STRENGTH, isMisheardWord, isWeakName } from './nameCandidates';
 
 const MIN_BARE_NUMBER_LENGTH = 4;
+// A rare word before one of these starts a narrative: "voicemail to", "outreach re".
+const NARRATIVE_PREPOSITIONS = [
+  'with',
+  'to',
+  'of',
+  're',
+  'regarding',
+  'about',
+  'from',
+];
 
-function isWholeNameNamed(tokens, { outerEnd, position }) {
+function isWholeNameNamed(tokens, name) {
+  const { outerEnd, position } = name;
+  // "Prepare interim fee application" does not end in the project "Fee Applications".
+  const isInflected = name.isOrdinary && name.similarity < 1;
+  if (
+    isInflected &&
+    !position.startsPhrase &&
+    !position.hasPreposition &&
+    !position.isAnnounced
+  ) {
+    return false;
+  }
   const nextKey = tokens[outerEnd]?.key;
   const endsClause =
     position.endsPhrase ||
@@ -43,17 +64,23 @@ function isMatterNumberNamed(tokens, { start, end, position }) {
 }
 
 /** Returns whether the words after part of a name make it another name: "the Smith arbitration, drafted", "Smith v. Brown". */
-function continuesAsOtherName(tokens, { end, hasArticle, isClientOnly }) {
+function continuesAsOtherName(
+  tokens,
+  { end, wordCount, hasArticle, isClientOnly },
+) {
   const key = getWordKey(tokens[end]);
   const followsName = token =>
     token !== undefined &&
     (token.followsPause ||
       isVerbForm(token.key) ||
       MATTER_NOUNS.has(token.key));
+  const isProperNoun =
+    !isOrdinaryWord(key) &&
+    !NARRATIVE_PREPOSITIONS.includes(tokens[end + 1]?.key);
   return (
     key === 'v' ||
     key === 'and' ||
-    !isOrdinaryWord(key) ||
+    (isProperNoun && wordCount === 1) ||
     (hasArticle &&
       !isClientOnly &&
       [tokens[end + 1], tokens[end + 2]].some(followsName))

@@ -24,6 +24,7 @@ test.each([
   ['matter ten forty two', 'project-lease'],
   ['matter seven thousand eight', 'project-lien'],
   ['matter A F two oh four', 'project-water'],
+  ['matter 204', 'project-water'],
   ['twenty twenty six dash zero one seven', 'project-smith-jones'],
 ])('matches "%s"', (name, projectId) => {
   expect(parseSpokenDraft(`2 hours on ${name} drafted notice`)).toMatchObject({
@@ -48,6 +49,37 @@ test.each([
     unmatchedName: heardName,
     uncertainFields: ['project'],
   });
+});
+
+test.each([
+  ['the Culpeper estate', 'Estate of Culpepper'],
+  ['series bee financing', 'Series B Financing'],
+  ['Quinonez versus Harlem County', 'Quiñones v. Harlan County'],
+])('matches "%s" to %s', (heardName, name) => {
+  expect(
+    parseSpokenDraft(`2 hours on ${heardName}`, createWorkspace(name, 'Other'))
+      .projectId,
+  ).toBe(name);
+});
+
+test.each([
+  ['prepare for deposition of Det. Kowalczyk', 'Kowalczyk Guaranty'],
+  ["prepare for today's hearing", 'Due Process Hearing'],
+  ['read the messages she dropped off', 'Optics Spin-Off'],
+  ['please review the motion', 'Lease Rejection'],
+])('does not match "%s" to %s', (narrative, name) => {
+  expect(
+    parseSpokenDraft(`${narrative} 2 hours`, createWorkspace(name, 'Other'))
+      .projectId,
+  ).toBeNull();
+});
+
+test('corrects only the client of a project', () => {
+  expect(
+    parseSpokenDraft(
+      'one hour on the trademark renewal for Harbor Co no sorry for Northgate',
+    ).projectId,
+  ).toBe('project-northgate-trademark');
 });
 
 test.each(['Subchapter V', 'subchapter five'])(

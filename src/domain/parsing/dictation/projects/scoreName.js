@@ -20,6 +20,7 @@ const SCORES = {
   announced: 3,
   leadingPreposition: 3,
   trailingPreposition: 2,
+  topicPreposition: -1,
 };
 
 // Above a bare whole name at the end of the entry, and below one after "for".
@@ -43,9 +44,9 @@ function scorePreposition(tokens, { start, hasArticle, position }) {
   if (position.isLeading) {
     return SCORES.leadingPreposition;
   }
-  return hasArticle || tokens[start - 1].key === 'for'
+  return hasArticle || position.isAnnounced || tokens[start - 1].key === 'for'
     ? SCORES.trailingPreposition
-    : 0;
+    : SCORES.topicPreposition;
 }
 
 /** Part of a name outranks a whole name only after "2 hours on" or "charge it to". */

@@ -6,7 +6,7 @@ import {
   listWithCorrected,
 } from '../corrections';
 import { hasMark } from '../tokenRanges';
-import { STRENGTH } from './nameCandidates';
+import { STRENGTH, keepIfAny } from './nameCandidates';
 import { locateName } from './namePosition';
 import { isNamingPosition, overlapsNarrative } from './namingRules';
 import { scoreName } from './scoreName';
@@ -33,10 +33,11 @@ function dropOverlaps(tokens, names) {
     names,
     [
       name => name.isNamed || name.strength === STRENGTH.whole,
+      'wordCount',
       name => name.end - name.start,
       'score',
     ],
-    ['desc', 'desc', 'desc'],
+    ['desc', 'desc', 'desc', 'desc'],
   );
   for (const name of rankedNames) {
     if (!hasMark(isTaken, name)) {
@@ -47,10 +48,27 @@ function dropOverlaps(tokens, names) {
   return sortBy(keptNames, 'start');
 }
 
-/** A correction takes the position of the name that it corrects. */
+/**
+ * A correction takes the position of the name that it corrects. It replaces
+ * only its own half of "cost reduction for Nordvik, sorry, for 3Rivers".
+ */
 function applyCorrection(name) {
-  const score = Math.max(...listWithCorrected(name).map(other => other.score));
-  return name.corrects ? { ...name, isNamed: true, score } : name;
+  if (!name.corrects) {
+    return name;
+  }
+  const { firstPart, lastPart } = name.corrects;
+  const keptPart = [firstPart, lastPart].find(
+    part => part && part.isClientOnly !== name.isClientOnly,
+  );
+  const projects = keepIfAny(name.projects, project =>
+    keptPart?.projects.includes(project),
+  );
+  return {
+    ...name,
+    projects,
+    isNamed: true,
+    score: Math.max(...listWithCorrected(name).map(other => other.score)),
+  };
 }
 
 /**
