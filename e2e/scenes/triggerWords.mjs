@@ -7,7 +7,6 @@ async function openList(page) {
 
 async function searchFor(page, query) {
   await openList(page);
-  await page.getByRole('button', { name: /^;tc,/ }).hover();
   await page.getByRole('searchbox').last().fill(query);
 }
 

@@ -96,7 +96,9 @@ export function TriggerWordList({ selectedId, onOpen, onDelete, onBack }) {
         placeholder={t('triggerWords.search')}
         style={styles.search}
       />
+      {/* The key starts the results of each query at the top. */}
       <VirtualList
+        key={query}
         data={items}
         getItemType={item => item.type}
         renderItem={renderItem}

@@ -22,7 +22,7 @@ export function WelcomePage({ name, picture, width, isCurrent, children }) {
   );
 
   return (
-    <View aria-hidden={!isCurrent} style={{ width }}>
+    <View aria-hidden={!isCurrent} style={[styles.page, { width }]}>
       <ScrollContent contentStyle={styles.content}>
         <Illustration width={width - 2 * SPACING.screen} height={pictureHeight}>
           {picture}
@@ -42,6 +42,7 @@ export function WelcomePage({ name, picture, width, isCurrent, children }) {
 }
 
 const styles = StyleSheet.create({
+  page: { flexShrink: 1 },
   content: { gap: 14, paddingBottom: 4 },
   texts: {
     alignSelf: 'center',
