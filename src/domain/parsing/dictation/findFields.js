@@ -24,9 +24,14 @@ function ownsItsWords(tokens, name) {
   if (name.isMatterNumber) {
     return name.hasLabel || name.end - name.start > 2;
   }
-  return name.similarity === 1
-    ? name.isWhole || name.wordCount > 1
-    : name.isWhole && name.wordCount > 1 && !name.isOrdinary;
+  if (name.similarity < 1) {
+    return name.isWhole && name.wordCount > 1 && !name.isOrdinary;
+  }
+  // "Nine easement" in "point nine easement review" is no part of "Pier 9 Easement".
+  const startsLabel = name.matches.some(
+    match => match.wordEnd === match.wordCount,
+  );
+  return name.isWhole || (name.wordCount > 1 && startsLabel);
 }
 
 function isLikelyName(name) {

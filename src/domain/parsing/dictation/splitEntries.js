@@ -1,5 +1,6 @@
 import maxBy from 'lodash-es/maxBy';
 import { findPhrases, skipPhrase } from '../phrases';
+import { getNextKey, getPreviousKey } from '../tokens';
 import { ENTRY_SEPARATORS, SEQUENCE_MARKERS } from '../wordLists/connectors';
 import { DETERMINERS, PREPOSITIONS } from '../wordLists/grammarWords';
 import { DOCUMENT_VERBS } from '../wordLists/narrativeWords';
@@ -7,7 +8,18 @@ import { listWithCorrected } from './corrections';
 import { CERTAIN_DURATION_SCORE } from './durations/scoreDuration';
 import { isConnector } from './layout';
 import { STRENGTH } from './projects/nameCandidates';
-import { markMentions } from './tokenRanges';
+import { markMentions, markRanges } from './tokenRanges';
+
+const SCORES = {
+  sequenceMarker: 2.5,
+  sentenceEnd: 1.5,
+  and: 1,
+  comma: 0.5,
+  nameOnBothSides: 4,
+  extraNameOnLeft: -2,
+  narrativeOnSide: 3,
+  besideField: 2,
+};
 
 /** Splits tokens at each separator, which belongs to neither side. */
 export function splitTokens(tokens, separators) {
@@ -21,17 +33,16 @@ export function splitTokens(tokens, separators) {
 /** Finds each "next entry", but not "a new entry on the docket" or "next entry of default". */
 export function findStatedSeparators(tokens) {
   return findPhrases(tokens, ENTRY_SEPARATORS).filter(({ start, end }) => {
-    const previousKey = tokens[start].followsPause
-      ? ''
-      : tokens[start - 1]?.key;
+    const { key } = tokens[start];
+    const previousKey = getPreviousKey(tokens, start);
+    const isObject = DETERMINERS.has(key)
+      ? previousKey !== undefined
+      : DOCUMENT_VERBS.has(previousKey) && key !== 'next';
     const isInSentence =
+      isObject ||
       PREPOSITIONS.has(previousKey) ||
       DETERMINERS.has(previousKey) ||
-      (DOCUMENT_VERBS.has(previousKey) && tokens[start].key !== 'next') ||
-      (start > 0 &&
-        !tokens[start].followsPause &&
-        DETERMINERS.has(tokens[start].key)) ||
-      (tokens[end]?.key === 'of' && !tokens[end].followsPause);
+      getNextKey(tokens, end) === 'of';
     return !isInSentence;
   });
 }
@@ -40,12 +51,13 @@ export function findStatedSeparators(tokens) {
 function readJoiner(tokens, index) {
   const markerEnd = skipPhrase(tokens, index, SEQUENCE_MARKERS);
   const { key, gap, followsPause } = tokens[index];
-  const pauseScore = followsPause ? (/[.;]/.test(gap) ? 1.5 : 0.5) : 0;
+  const punctuationScore = /[.;]/.test(gap) ? SCORES.sentenceEnd : SCORES.comma;
+  const pauseScore = followsPause ? punctuationScore : 0;
   if (markerEnd > index) {
-    return { end: markerEnd, score: 2.5 + pauseScore };
+    return { end: markerEnd, score: SCORES.sequenceMarker + pauseScore };
   }
   return key === 'and'
-    ? { end: index + 1, score: 1 + pauseScore }
+    ? { end: index + 1, score: SCORES.and + pauseScore }
     : { end: index, score: pauseScore };
 }
 
@@ -61,14 +73,17 @@ function describeTokens(tokens, { durations, names, dates, statuses }) {
     listWithCorrected,
   );
   const isInMention = markMentions(tokens, mentions);
-  const isInsideMention = tokens.map(() => false);
-  mentions.forEach(({ outerStart, outerEnd, corrects }) =>
-    isInsideMention.fill(true, (corrects?.start ?? outerStart) + 1, outerEnd),
+  const isInsideMention = markRanges(
+    tokens,
+    mentions.map(({ outerStart, outerEnd, corrects }) => ({
+      start: (corrects?.start ?? outerStart) + 1,
+      end: outerEnd,
+    })),
   );
-  const startsName = tokens.map(() => false);
-  names.forEach(name => {
-    startsName[name.start] = true;
-  });
+  const startsName = markRanges(
+    tokens,
+    names.map(({ start }) => ({ start, end: start + 1 })),
+  );
   return {
     isInMention,
     isInsideMention,
@@ -97,17 +112,17 @@ function scoreSeparator(tokens, index, { range, first, second }, description) {
   const precedesFields = isInMention[nextIndex];
   const followsFields = isInMention[index - 1];
   const isJoinedToDuration =
-    joiner.score >= 1 &&
+    joiner.score >= SCORES.and &&
     hasLeftNarrative &&
     hasRightNarrative &&
     (countWords(end, second.start) === 0 || countWords(first.end, index) === 0);
   const score =
     joiner.score +
-    (hasBothNames ? 4 : 0) -
-    (leftNameCount > 1 ? 2 : 0) +
-    (hasLeftNarrative ? 3 : 0) +
-    (hasRightNarrative ? 3 : 0) +
-    (precedesFields || followsFields ? 2 : 0);
+    (hasBothNames ? SCORES.nameOnBothSides : 0) +
+    (leftNameCount > 1 ? SCORES.extraNameOnLeft : 0) +
+    (hasLeftNarrative ? SCORES.narrativeOnSide : 0) +
+    (hasRightNarrative ? SCORES.narrativeOnSide : 0) +
+    (precedesFields || followsFields ? SCORES.besideField : 0);
   return {
     start: index,
     end,

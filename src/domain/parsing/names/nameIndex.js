@@ -1,6 +1,8 @@
 import groupBy from 'lodash-es/groupBy';
+import last from 'lodash-es/last';
 import { tokenize } from '../tokens';
 import {
+  COMPANY_SUFFIXES,
   FINAL_NUMERALS,
   GENERIC_NAME_WORDS,
   LINK_WORDS,
@@ -109,6 +111,9 @@ function indexWholeNames(labels, clients, openProjects) {
   const labelsByCompactKey = new Map();
   for (const label of labels) {
     appendToMap(labelsByCompactKey, label.words.join(''), label);
+    if (label.words.length > 2 && COMPANY_SUFFIXES.has(last(label.words))) {
+      appendToMap(labelsByCompactKey, label.words.slice(0, -1).join(''), label);
+    }
   }
   const clientsById = new Map(clients.map(client => [client.id, client]));
   const projectsByExactKey = new Map();

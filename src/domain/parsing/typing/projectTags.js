@@ -1,3 +1,4 @@
+import intersection from 'lodash-es/intersection';
 import uniq from 'lodash-es/uniq';
 import { LIMITS } from '../../records/validation';
 import { isPrefixPosition } from '../../triggerWords/findTriggerWords';
@@ -41,35 +42,66 @@ function listWholeLabels(tokens, start, nameIndex) {
   return runs.filter(({ end }) => !/^-?$/.test(tokens[end]?.gap ?? ' '));
 }
 
-function listOpenProjects(labels, isClientLabel) {
+function listProjects(labels, { isClient }) {
   return labels
-    .filter(label => (label.kind === 'client') === isClientLabel)
-    .flatMap(label => label.projects)
-    .filter(isOpenProject);
+    .filter(label => (label.kind === 'client') === isClient)
+    .flatMap(label => label.projects);
 }
 
-/** Matches the longest whole name at the start of tokens: a project, a client, or a client and its project. */
+/** Returns `{ end, projects }` for the longest name at start that is a project of a client in labels. */
+function matchClientProject(tokens, start, labels, nameIndex) {
+  const clientProjects = listProjects(labels, { isClient: true });
+  return listWholeLabels(tokens, start, nameIndex)
+    .map(next => ({
+      end: next.end,
+      projects: intersection(
+        listProjects(next.labels, { isClient: false }),
+        clientProjects,
+      ),
+    }))
+    .find(({ projects }) => projects.length > 0);
+}
+
+/**
+ * Matches the longest whole name at the start of tokens: a project, a client, or a client and its project.
+ * @returns {{ end, projectMatch } | null} projectMatch is null for a closed project.
+ */
 function matchWholeName(tokens, nameIndex) {
-  for (const { end, labels } of listWholeLabels(tokens, 0, nameIndex)) {
-    const clientProjects = listOpenProjects(labels, true);
-    for (const next of listWholeLabels(tokens, end, nameIndex)) {
-      const projects = listOpenProjects(next.labels, false).filter(project =>
-        clientProjects.includes(project),
-      );
-      if (projects.length > 0) {
-        return { end: next.end, projectMatch: createMatch(projects) };
-      }
-    }
-    const projects = listOpenProjects(labels, false);
-    const clientIds = labels.flatMap(label => label.clientIds);
-    if (projects.length > 0) {
-      return { end, projectMatch: createMatch(projects) };
-    }
-    if (clientIds.length > 0) {
-      return { end, projectMatch: createMatch(clientProjects, clientIds) };
-    }
+  const [name] = listWholeLabels(tokens, 0, nameIndex);
+  if (!name) {
+    return null;
   }
-  return null;
+  const clientProject = matchClientProject(
+    tokens,
+    name.end,
+    name.labels,
+    nameIndex,
+  );
+  const end = clientProject?.end ?? name.end;
+  const projects =
+    clientProject?.projects ?? listProjects(name.labels, { isClient: false });
+  if (projects.some(isOpenProject)) {
+    return { end, projectMatch: createMatch(projects) };
+  }
+  const clientIds = name.labels.flatMap(label => label.clientIds);
+  const isClient = clientIds.length > 0 && !clientProject;
+  return {
+    end,
+    projectMatch: isClient
+      ? createMatch(listProjects(name.labels, { isClient }), clientIds)
+      : null,
+  };
+}
+
+function createUnknownMatch(name, candidates = []) {
+  return {
+    projectMatch: { ...NO_PROJECT, candidates, unmatchedName: name },
+    isUnknown: true,
+  };
+}
+
+function describeWholeName(name, { projectMatch }) {
+  return projectMatch ? { projectMatch } : createUnknownMatch(name);
 }
 
 /** Matches a name that is no whole label: a unique part of one selects its project, and a similar one is offered. */
@@ -87,10 +119,7 @@ function matchPartialName(name, nameIndex) {
     return { projectMatch: exactMatch, isUncertain: true };
   }
   const { candidates } = createMatch(matches.flatMap(getProjects));
-  return {
-    projectMatch: { ...NO_PROJECT, candidates, unmatchedName: name },
-    isUnknown: true,
-  };
+  return createUnknownMatch(name, candidates);
 }
 
 function readQuotedName(text, quotes, nameIndex) {
@@ -116,7 +145,7 @@ function readQuotedName(text, quotes, nameIndex) {
   const tokens = tokenize(name);
   const wholeName = matchWholeName(tokens, nameIndex);
   return wholeName?.end === tokens.length
-    ? { length, projectMatch: wholeName.projectMatch }
+    ? { length, ...describeWholeName(name, wholeName) }
     : { length, ...matchPartialName(name, nameIndex) };
 }
 
@@ -130,10 +159,8 @@ function readUnquotedName(text, nameIndex) {
   if (wholeName) {
     const { end } = tokens[wholeName.end - 1];
     const closesBracket = text[end] === ')' && text.slice(0, end).includes('(');
-    return {
-      length: closesBracket ? end + 1 : end,
-      projectMatch: wholeName.projectMatch,
-    };
+    const length = closesBracket ? end + 1 : end;
+    return { length, ...describeWholeName(text.slice(0, length), wholeName) };
   }
   const wordEnd = tokens.findIndex(
     (token, index) => index > 0 && !token.isJoined,

@@ -66,7 +66,7 @@ describe('@ tags', () => {
     ['@mechanicslien', 'project-lien'],
     ['@munoz v. redline freight', 'project-munoz-redline'],
     ['@2026-017', 'project-smith-jones'],
-    ['@Northgate Foods Inc Trademark Renewal', 'project-northgate-trademark'],
+    ['@Northgate Foods Trademark Renewal', 'project-northgate-trademark'],
     ['@"Harbor Co: Trademark Renewal"', 'project-harbor-trademark'],
     ['@Cafe Lumiere', 'project-franchise'],
     ['@bluebird', 'project-bluebird'],
@@ -101,6 +101,8 @@ describe('@ tags', () => {
 
   test.each([
     ['@Vandermeer call', 'Vandermeer'],
+    ['@Data Breach Response call', 'Data Breach Response'],
+    ['@OConnell Farms Boundary Survey', 'OConnell Farms Boundary Survey'],
     ['@"Warehouse Purchase" call', 'Warehouse Purchase'],
   ])('%s gets a warning and loses no text', (text, name) => {
     expect(parseTypedDraft(text)).toMatchObject({

@@ -43,6 +43,7 @@ test.each([
   ['fee statement for December 30 minutes', 'fee statement for December'],
   ['point five two calls with lender', 'two calls with lender'],
   ['half an hour 30 day notice', '30 day notice'],
+  ['half an hour class action research', 'class action research'],
   ['review 45 minutes of audio 0.5', 'review 45 minutes of audio'],
   ['0.5 review motion (.3); call (.2)', 'review motion (.3); call (.2)'],
 ])(

@@ -59,6 +59,7 @@ function getMaxScore({ isWhole, strength, position }) {
       ? Infinity
       : MAX_OPEN_ENDED_SCORE;
   }
+  // Both results are below the lowest score of a whole name.
   return strength + (position.isLeading ? 1.5 : 0.5);
 }
 
