@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { DialogProvider } from '../../context/DialogContext';
 import {
@@ -15,8 +15,8 @@ import { MAX_COLUMN_WIDTH, RADII } from '../../theme/metrics';
 import { DialogHost } from './DialogHost';
 import { ToastHost } from './ToastHost';
 
-// The library reports closing before the native modal has been dismissed.
-const NATIVE_DISMISS_MS = 50;
+// The library reports closing before iOS has dismissed the modal.
+const IOS_DISMISS_MS = 50;
 
 function ControlledSheet({
   isOpen,
@@ -80,7 +80,11 @@ function ControlledSheet({
       indicatorStyle={styles.indicator}
       backdropProps={{ role: 'button', 'aria-label': t('common.close') }}
       onRequestClose={handleRequestClose}
-      onClose={() => setTimeout(handleDismissed, NATIVE_DISMISS_MS)}
+      onClose={
+        Platform.OS === 'ios'
+          ? () => setTimeout(handleDismissed, IOS_DISMISS_MS)
+          : handleDismissed
+      }
       ExtraOverlayComponent={<ToastHost isAtTop />}
     >
       <View style={[styles.content, !isOpen && styles.closing]}>
