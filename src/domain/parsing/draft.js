@@ -4,7 +4,7 @@ import { roundUpDuration } from '../entries/hours';
 import { LIMITS } from '../records/validation';
 import { getTriggerDefaults } from '../triggerWords/triggerDefaults';
 
-export const MAX_CANDIDATE_COUNT = 5;
+const MAX_CANDIDATE_COUNT = 5;
 
 /** The outcome of matching names when there is no project to offer. */
 export const NO_PROJECT = {

@@ -9,74 +9,81 @@ export function createWordSet(words) {
   return new Set(words.trim().split(/\s+/));
 }
 
-function expandPhrase(phrase) {
-  return phrase.split(' ').reduce(
-    (sequences, part) => {
+// A state is `{ word, nextStates }`: a word that may come next, and what may follow that word.
+const END_STATE = { word: null, nextStates: [] };
+
+/** Returns the states in which a match of phrase starts. order is applied to its parts and words. */
+function compilePhrase(phrase, order) {
+  return order(phrase.split(' ')).reduceRight(
+    (nextStates, part) => {
       const isOptional = part.startsWith('[');
       const choices = (isOptional ? part.slice(1, -1) : part).split('|');
-      const longerSequences = sequences.flatMap(sequence =>
-        choices.map(choice => sequence.concat(choice.split('_'))),
+      const states = choices.flatMap(choice =>
+        order(choice.split('_')).reduceRight(
+          (laterStates, word) => [{ word, nextStates: laterStates }],
+          nextStates,
+        ),
       );
-      return isOptional ? sequences.concat(longerSequences) : longerSequences;
+      return isOptional ? states.concat(nextStates) : states;
     },
-    [[]],
+    [END_STATE],
   );
 }
 
-function createTrie(sequences) {
-  const root = { children: new Map(), isEnd: false };
-  for (const sequence of sequences) {
-    let node = root;
-    for (const word of sequence) {
-      if (!node.children.has(word)) {
-        node.children.set(word, { children: new Map(), isEnd: false });
-      }
-      node = node.children.get(word);
-    }
-    node.isEnd = true;
+/** Maps the first word of each phrase to the states that follow it. */
+function compilePhrases(phrases, order) {
+  const statesByWord = new Map();
+  for (const { word, nextStates } of phrases.flatMap(phrase =>
+    compilePhrase(phrase, order),
+  )) {
+    statesByWord.set(word, nextStates.concat(statesByWord.get(word) ?? []));
   }
-  return root;
+  return statesByWord;
 }
 
-/** The tries are built on first use, to keep them out of the app's start. */
+/** The phrases are compiled on first use, to keep that out of the app's start. */
 export function createPhraseSet(phrases) {
-  const listSequences = () => phrases.flatMap(expandPhrase);
   return {
-    getForwardTrie: once(() => createTrie(listSequences())),
-    getBackwardTrie: once(() =>
-      createTrie(listSequences().map(sequence => sequence.reverse())),
+    getForwardStates: once(() => compilePhrases(phrases, items => items)),
+    getBackwardStates: once(() =>
+      compilePhrases(phrases, items => items.reverse()),
     ),
   };
 }
 
+function advanceStates(states, key) {
+  const nextStates = states
+    .filter(state => state.word === key)
+    .flatMap(state => state.nextStates);
+  return nextStates.length > 0 ? nextStates : undefined;
+}
+
 /** Returns the end of the longest phrase that starts at start, or start when there is none. A phrase contains no pause. */
-export function skipPhrase(tokens, start, phraseSet, maxEnd = tokens.length) {
-  let node = phraseSet.getForwardTrie();
+export function skipPhrase(tokens, start, phraseSet) {
+  let states = phraseSet.getForwardStates().get(tokens[start]?.key);
   let end = start;
-  for (let index = start; index < maxEnd; index += 1) {
-    node = node.children.get(tokens[index].key);
-    if (!node || (index > start && tokens[index].followsPause)) {
-      break;
+  for (let index = start + 1; states; index += 1) {
+    if (states.includes(END_STATE) && !tokens[index]?.isJoined) {
+      end = index;
     }
-    if (node.isEnd && !tokens[index + 1]?.isJoined) {
-      end = index + 1;
-    }
+    states = tokens[index]?.followsPause
+      ? undefined
+      : advanceStates(states, tokens[index]?.key);
   }
   return end;
 }
 
-/** Returns the start of the longest phrase that ends at end, or end when there is none. */
+/** Returns the start of the longest phrase that ends at end and starts at minStart or later, or end when there is none. */
 export function skipPhraseBackward(tokens, end, phraseSet, minStart = 0) {
-  let node = phraseSet.getBackwardTrie();
+  let states = phraseSet.getBackwardStates().get(tokens[end - 1]?.key);
   let start = end;
-  for (let index = end - 1; index >= minStart; index -= 1) {
-    node = node.children.get(tokens[index].key);
-    if (!node || (index < end - 1 && tokens[index + 1].followsPause)) {
-      break;
-    }
-    if (node.isEnd && !tokens[index].isJoined) {
+  for (let index = end - 1; states && index >= minStart; index -= 1) {
+    if (states.includes(END_STATE) && !tokens[index].isJoined) {
       start = index;
     }
+    states = tokens[index].followsPause
+      ? undefined
+      : advanceStates(states, tokens[index - 1]?.key);
   }
   return start;
 }

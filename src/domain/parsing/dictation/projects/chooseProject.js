@@ -1,7 +1,7 @@
 import intersection from 'lodash-es/intersection';
 import orderBy from 'lodash-es/orderBy';
-import uniq from 'lodash-es/uniq';
 import { NO_PROJECT } from '../../draft';
+import { listUnique } from '../../listUnique';
 import { chooseName, isWholeNarrative, standsApart } from './chooseName';
 import { STRENGTH, isWeakName } from './nameCandidates';
 import { findUnknownName } from './unknownName';
@@ -18,7 +18,7 @@ function rankNames(names) {
 }
 
 function listCandidates(names) {
-  return uniq(rankNames(names).flatMap(name => name.projects));
+  return listUnique(rankNames(names).flatMap(name => name.projects));
 }
 
 function leaveEmpty({ names }, unmatchedRange) {
@@ -95,7 +95,7 @@ function resolveName(entry, name, hasOtherProject) {
   }
   const clientIds =
     projects.length < name.projects.length
-      ? uniq(projects.map(other => other.clientId))
+      ? listUnique(projects.map(other => other.clientId))
       : name.clientIds;
   const isMisheard = name.similarity < 1;
   const misheardName = isMisheard && !name.isClientOnly ? name : null;
@@ -104,7 +104,7 @@ function resolveName(entry, name, hasOtherProject) {
       ...NO_PROJECT,
       project,
       clientId: getOnlyItem(clientIds),
-      candidates: uniq([...projects, ...listCandidates(entry.names)]),
+      candidates: listUnique([...projects, ...listCandidates(entry.names)]),
     },
     usedNames,
     isUncertain: project !== null && (isMisheard || !isClearlyNamed(name)),

@@ -1,5 +1,5 @@
 import groupBy from 'lodash-es/groupBy';
-import uniq from 'lodash-es/uniq';
+import { listUnique } from '../../listUnique';
 import { isOpenProject } from '../../names/nameIndex';
 import { skipPhrase } from '../../phrases';
 import { NAME_LINKS } from '../../wordLists/connectors';
@@ -29,7 +29,7 @@ function listSharedProjects(candidate, other) {
   const sharedMatches = candidate.matches.filter(
     match => getSharedProjects(match).length > 0,
   );
-  return uniq(keepBestMatches(sharedMatches).flatMap(getSharedProjects));
+  return listUnique(keepBestMatches(sharedMatches).flatMap(getSharedProjects));
 }
 
 function joinPair(first, last) {
@@ -54,7 +54,7 @@ function joinPair(first, last) {
     ),
     similarity: (first.similarity + last.similarity) / 2,
     projects,
-    clientIds: uniq(projects.map(project => project.clientId)),
+    clientIds: listUnique(projects.map(project => project.clientId)),
     isWhole: true,
     isOrdinary: first.isOrdinary && last.isOrdinary,
     firstPart: first,
@@ -66,7 +66,7 @@ function joinPair(first, last) {
 export function joinCandidates(tokens, candidates) {
   const candidatesByStart = groupBy(candidates, 'start');
   return candidates.flatMap(first =>
-    uniq([first.end, skipPhrase(tokens, first.end, NAME_LINKS)])
+    listUnique([first.end, skipPhrase(tokens, first.end, NAME_LINKS)])
       .flatMap(start => candidatesByStart[start] ?? [])
       .map(last => joinPair(first, last))
       .filter(Boolean),

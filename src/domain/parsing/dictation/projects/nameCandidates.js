@@ -1,4 +1,4 @@
-import uniq from 'lodash-es/uniq';
+import { listUnique } from '../../listUnique';
 import { isOpenProject } from '../../names/nameIndex';
 import { getWordKey } from '../../names/nameKeys';
 import { GENERIC_NAME_WORDS, LINK_WORDS } from '../../wordLists/nameWords';
@@ -102,11 +102,11 @@ function getStrength(match, contentKeys, isOrdinary) {
 
 function describeRecords(matches) {
   const labels = matches.map(match => match.label);
-  const projects = uniq(labels.flatMap(label => label.projects)).filter(
+  const projects = listUnique(labels.flatMap(label => label.projects)).filter(
     isOpenProject,
   );
   const namedClientIds = labels.flatMap(label => label.clientIds);
-  const clientIds = uniq([
+  const clientIds = listUnique([
     ...namedClientIds,
     ...projects.map(project => project.clientId),
   ]);
