@@ -65,6 +65,7 @@ export async function startPreview(server) {
     colorScheme = 'light',
     fontScale = 1,
     frame = 'none',
+    hasRealClock = false,
   } = {}) {
     const context = await browser.newContext({
       viewport: { width: device.width, height: device.height },
@@ -78,7 +79,9 @@ export async function startPreview(server) {
     });
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     context.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
-    await context.clock.setSystemTime(START_TIME);
+    if (!hasRealClock) {
+      await context.clock.setSystemTime(START_TIME);
+    }
     const page = await context.newPage();
     const problems = collectProblems(page);
     const session = await context.newCDPSession(page);

@@ -11,13 +11,12 @@ export async function startDevServer() {
   return server.listen();
 }
 
-/** Serves the preview as one bundle, which loads several times faster than its modules do. */
-export async function startBundleServer() {
-  // A development build keeps React's warnings.
-  process.env.NODE_ENV = 'development';
+/** Serves the preview as one bundle, which loads several times faster than its modules do. Only `development` mode has React's warnings. */
+export async function startBundleServer(mode = 'development') {
+  process.env.NODE_ENV = mode;
   const config = {
     logLevel: 'error',
-    mode: 'development',
+    mode,
     preview: LISTEN_OPTIONS,
   };
   await build(config);
