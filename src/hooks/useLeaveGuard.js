@@ -7,9 +7,9 @@ import { useConfirmDiscard } from './useConfirmDiscard';
  * @returns leaveScreen(navigate), which leaves without asking, as after Save.
  *   navigate defaults to going back.
  */
-export function useLeaveGuard(hasUnsavedChanges) {
+export function useLeaveGuard(hasUnsavedChanges, dialogText) {
   const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
+  const confirmDiscard = useConfirmDiscard(dialogText);
   const [pendingExit, setPendingExit] = useState(null);
 
   usePreventRemove(hasUnsavedChanges && !pendingExit, async ({ data }) => {

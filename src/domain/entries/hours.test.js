@@ -34,6 +34,7 @@ test.each([
   [0, '0.0'],
   [120, '1.2'],
   [25, '0.25'],
+  [249850, '2,498.5'],
 ])('formats %d hundredths as %s', (hundredths, expected) => {
   expect(formatHours(hundredths)).toBe(expected);
 });
