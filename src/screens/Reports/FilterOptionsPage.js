@@ -8,12 +8,8 @@ import { OptionRow } from '../../components/common/OptionRow';
 import { SheetList } from '../../components/common/SheetList';
 import { SheetPage } from '../../components/common/SheetPage';
 import { ClientAvatar } from '../../components/projects/ClientAvatar';
+import { searchClients } from '../../domain/projects/searchClients';
 import { searchProjects } from '../../domain/projects/searchProjects';
-import {
-  foldText,
-  includesAllTerms,
-  splitSearchTerms,
-} from '../../domain/text/normalizeText';
 import {
   selectClients,
   selectProjects,
@@ -85,12 +81,7 @@ function OptionsPage({ kind, findRecords, selectedId, onSelect, onBack }) {
 
 export function ClientOptionsPage(pageProps) {
   const clients = useSelector(selectClients);
-  function findClients(query) {
-    const terms = splitSearchTerms(query);
-    return clients.filter(client =>
-      includesAllTerms(foldText(client.name), terms),
-    );
-  }
+  const findClients = query => searchClients(clients, query);
   return <OptionsPage kind="client" findRecords={findClients} {...pageProps} />;
 }
 

@@ -1,12 +1,16 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip, ChipRow } from '../../components/common/Chip';
 import { listActiveCriteria } from '../../domain/reports/reportFilter';
 import { useCriterionNames } from './useCriterionNames';
 
 const GROUPINGS = ['client', 'project', 'date'];
+
+// The width, in points of unscaled text, that the full titles and the filter need on one line.
+const MIN_FULL_TITLES_WIDTH = 340;
 
 /** The grouping choices and the filter button, above one removable chip for each active criterion. */
 export function ReportChips({
@@ -20,14 +24,22 @@ export function ReportChips({
   const names = useCriterionNames(criteria);
   const activeCriteria = listActiveCriteria(criteria);
   const count = activeCriteria.length;
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const titlesKey =
+    width / fontScale < MIN_FULL_TITLES_WIDTH ? 'groupByShort' : 'groupBy';
 
   return (
-    <View style={styles.container}>
+    <View
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={styles.container}
+    >
       <ChipRow>
         {GROUPINGS.map(grouping => (
           <Chip
             key={grouping}
-            title={t(`reports.groupBy.${grouping}`)}
+            title={t(`reports.${titlesKey}.${grouping}`)}
+            label={t(`reports.groupBy.${grouping}`)}
             isSelected={grouping === groupBy}
             onPress={() => onGroupByChange(grouping)}
           />
