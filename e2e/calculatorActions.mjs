@@ -24,7 +24,6 @@ export async function chooseService(page, name) {
 }
 
 export async function choosePreset(page, title) {
-  await pressButton(page, /^Period/);
   await pressButton(page, 'Common periods');
   await chooseOption(page, title);
 }

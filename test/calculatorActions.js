@@ -28,7 +28,6 @@ export async function chooseService(name) {
 }
 
 export async function choosePreset(title) {
-  await press(/^Period/);
   await press(/^Common periods/);
   await press(title, 'radio');
 }

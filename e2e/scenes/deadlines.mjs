@@ -22,10 +22,19 @@ function createScene(name, run, options) {
 async function openSavedCalculations(page) {
   await choosePreset(page, 'Fee motion');
   await saveToProject(page, 'Okafor');
+  await pressButton(page, 'Clear Fee motion');
   await choosePreset(page, 'Discovery responses');
   await chooseService(page, 'Mail');
   await saveToProject(page, 'Lease Dispute');
   await pressButton(page, 'Saved calculations');
+}
+
+async function openCalculationFromProject(page) {
+  await choosePreset(page, 'Discovery responses');
+  await chooseService(page, 'Mail');
+  await saveToProject(page, 'Lease Dispute');
+  await pressButton(page, /^View$/);
+  await pressButton(page, 'How Discovery responses was counted');
 }
 
 export const scenes = [
@@ -51,10 +60,8 @@ export const scenes = [
     await page.getByTestId('deadline-result').click();
   }),
   createScene('period', page => pressButton(page, /^Period/)),
-  createScene('presets', async page => {
-    await pressButton(page, /^Period/);
-    await pressButton(page, 'Common periods');
-  }),
+  createScene('presets', page => pressButton(page, 'Common periods')),
+  createScene('preset', page => choosePreset(page, 'Answer amended pleading')),
   createScene('service', page => pressButton(page, /^Service/)),
   createScene('court-state', page => pressButton(page, 'Court state')),
   createScene('closures-empty', page => pressButton(page, 'Closures')),
@@ -71,8 +78,15 @@ export const scenes = [
   }),
   createScene('saved-empty', page => pressButton(page, 'Saved calculations')),
   createScene('saved', openSavedCalculations),
-  createScene('calculation', async page => {
-    await openSavedCalculations(page);
-    await pressButton(page, /Discovery responses.*Lease Dispute/);
+  createScene('calculation', openCalculationFromProject),
+  createScene('calculation-deleted', async page => {
+    await openCalculationFromProject(page);
+    await page.evaluate(() => {
+      const { store } = window.preview;
+      store.dispatch({
+        type: 'calculations/calculationDeleted',
+        payload: Object.keys(store.getState().calculations)[0],
+      });
+    });
   }),
 ];

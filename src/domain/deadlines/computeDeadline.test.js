@@ -16,6 +16,15 @@ describe('result', () => {
     expect(computeDeadline(input).resultAt).toBe(expected.resultAt);
   });
 
+  test("matches the 2009 committee note's 72 hours across the end of daylight saving", () => {
+    const { resultAt } = computeWith({
+      triggerAt: '2007-11-02T10:23',
+      amount: 72,
+      unit: 'hours',
+    });
+    expect(resultAt).toBe('2007-11-05T09:23');
+  });
+
   test('keeps the clock time when a skipped weekend contains a clock change', () => {
     const { resultAt } = computeWith({
       triggerAt: '2025-03-07T02:30',

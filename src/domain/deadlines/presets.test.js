@@ -1,4 +1,6 @@
-import { getServiceMethodForPreset, PRESETS } from './presets';
+import { getServiceMethodForPreset, PRESETS_BY_STAGE } from './presets';
+
+const PRESETS = Object.values(PRESETS_BY_STAGE).flat();
 
 test.each([
   ['noticeOfAppeal', 'mail', 'electronic'],

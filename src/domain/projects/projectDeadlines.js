@@ -4,6 +4,7 @@
  * that the user typed is a deadline with an empty title.
  */
 import sortBy from 'lodash-es/sortBy';
+import { getDatePart } from '../deadlines/courtClock';
 import { getNextUpdatedAt } from '../records/applyChanges';
 
 /** Returns the deadlines that are neither done nor deleted, earliest first. */
@@ -15,7 +16,7 @@ export function listOpenDeadlines(deadlines) {
 }
 
 export function getDeadlineDate(deadline) {
-  return deadline.dueAt.slice(0, 10);
+  return getDatePart(deadline.dueAt);
 }
 
 /** Returns the date of the earliest open deadline, or null. */

@@ -10,6 +10,7 @@ import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { MissingRecord } from '../../components/projects/MissingRecord';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { deleteClient, restoreClient } from '../../store/projects/clientThunks';
@@ -19,7 +20,6 @@ import {
 } from '../../store/projects/projectListSelectors';
 import { selectClient } from '../../store/projects/projectSelectors';
 import { SPACING } from '../../theme/metrics';
-import { MissingRecord } from '../Projects/detail/MissingRecord';
 import { GroupedProjectList } from '../Projects/list/GroupedProjectList';
 import { ClientOverview } from './ClientOverview';
 

@@ -9,7 +9,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { CalculatorNotices } from './CalculatorNotices';
 import { InputEditors } from './InputEditors';
 import { InputRows } from './InputRows';
-import { PresetSection } from './PresetSection';
+import { PresetList } from './PresetList';
 import { NoResultCard, ResultCard } from './ResultCard';
 import { SaveDeadlineSheet } from './SaveDeadlineSheet';
 import { ShareButton } from './ShareButton';
@@ -63,7 +63,7 @@ export function DeadlinesScreen({ navigation }) {
           primary={
             <ScrollContent>
               {inputs}
-              <PresetSection
+              <PresetList
                 selectedPreset={calculator.fields.preset}
                 onSelect={calculator.applyPreset}
               />

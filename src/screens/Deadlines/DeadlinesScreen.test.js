@@ -119,6 +119,22 @@ test('a preset names the saved deadline', async () => {
   ]);
 });
 
+test('a chosen preset opens the other presets', async () => {
+  await openCalculator();
+  await choosePreset(/^Answer complaint/);
+  await press(/^Answer complaint/);
+  await press(/^Discovery responses/, 'radio');
+  expectDeadline('Tue, Feb 16, 2027');
+});
+
+test('a quick amount sets the period', async () => {
+  await openCalculator();
+  await press(/^Period/);
+  await press('21 days');
+  await press('Done');
+  expectDeadline('Wed, Feb 3, 2027');
+});
+
 test('editing the period removes the preset', async () => {
   await openCalculator();
   await choosePreset(/^Answer complaint/);
@@ -179,8 +195,17 @@ describe('a saved calculation', () => {
   test('leaves the deadline on its project when deleted', async () => {
     const { store } = await openSavedCalculation();
     await press('Delete calculation');
-    expect(screen.getByText('No saved calculations')).toBeOnTheScreen();
+    expect(screen.getByText('No saved calculations.')).toBeOnTheScreen();
     expect(getLeaseDispute(store).dueDate).toBe('2027-02-01');
+  });
+
+  test('says that it was deleted when another screen deleted it', async () => {
+    await openSavedCalculation();
+    await press(/Lease Dispute/);
+    await press('How Filing deadline was counted');
+    await press('Delete calculation');
+    await press('Back');
+    expect(screen.getByText('This calculation was deleted.')).toBeOnTheScreen();
   });
 
   test('is restored by Undo', async () => {

@@ -4,12 +4,13 @@ import { getDatePart } from '../../domain/deadlines/courtClock';
 import { ClosuresSheet } from './ClosuresSheet';
 import { CourtStateSheet } from './CourtStateSheet';
 import { PeriodSheet } from './PeriodSheet';
+import { PresetSheet } from './PresetSheet';
 import { ServiceSheet } from './ServiceSheet';
 
 /** The picker of each input row; openName is the row whose picker is shown. */
 export function InputEditors({ calculator, openName, onClose }) {
   const { t } = useTranslation();
-  const { fields, input, calculation, changeFields } = calculator;
+  const { fields, input, calculation, changeFields, applyPreset } = calculator;
   return (
     <>
       {openName === 'triggerDate' && (
@@ -29,6 +30,12 @@ export function InputEditors({ calculator, openName, onClose }) {
           onClose={onClose}
         />
       )}
+      <PresetSheet
+        isOpen={openName === 'preset'}
+        onClose={onClose}
+        selectedPreset={fields.preset}
+        onSelect={applyPreset}
+      />
       <PeriodSheet
         isOpen={openName === 'period'}
         onClose={onClose}

@@ -1,34 +1,12 @@
-import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
-import { IconButton } from '../../components/common/IconButton';
-import { ListRow, ValueRow } from '../../components/common/ListRow';
+import { ValueRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { useFormatter } from '../../hooks/useFormatter';
 import { translateError } from '../../locales/translateError';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
-import { describeInputs, describePreset } from './calculationText';
-
-function PresetRow({ preset, onClear }) {
-  const { t } = useTranslation();
-  const { title, detail } = describePreset(preset);
-  return (
-    <ListRow
-      title={title}
-      subtitle={detail}
-      trailing={
-        <IconButton
-          icon={X}
-          variant="plainMuted"
-          label={t('deadlines.period.clearPreset', { title })}
-          onPress={onClear}
-          style={styles.clear}
-        />
-      }
-    />
-  );
-}
+import { describeInputs } from './calculationText';
+import { PresetRow } from './PresetRow';
 
 function InputRow({ label, value, error, onPress }) {
   return (
@@ -61,12 +39,11 @@ export function InputRows({ calculator, onEdit }) {
   const errorsByRow = { triggerDate: errors.triggerAt, period: errors.amount };
   return (
     <RowGroup>
-      {fields.preset && (
-        <PresetRow
-          preset={fields.preset}
-          onClear={() => changeFields({ preset: null })}
-        />
-      )}
+      <PresetRow
+        preset={fields.preset}
+        onPress={() => onEdit('preset')}
+        onClear={() => changeFields({ preset: null })}
+      />
       {describeInputs(input, formatter).map(({ name, label, value }) => (
         <InputRow
           key={name}
@@ -82,6 +59,5 @@ export function InputRows({ calculator, onEdit }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TARGET_SIZE },
-  clear: { marginVertical: -4, marginRight: -13 },
   error: { marginTop: -6, paddingHorizontal: 16, paddingBottom: 10 },
 });

@@ -1,25 +1,23 @@
-import Scale from 'lucide-react-native/icons/scale';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { ListRow } from '../../components/common/ListRow';
-import { RowGroup } from '../../components/common/RowGroup';
+import { Chip, ChipRow } from '../../components/common/Chip';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Sheet } from '../../components/common/Sheet';
-import { SheetList } from '../../components/common/SheetList';
 import { SheetPage } from '../../components/common/SheetPage';
 import { TextField } from '../../components/common/TextField';
 import { DIRECTIONS, UNITS } from '../../domain/deadlines/period';
-import { PRESETS } from '../../domain/deadlines/presets';
 import { useFormatter } from '../../hooks/useFormatter';
 import { translateError } from '../../locales/translateError';
-import { PresetOption } from './PresetOption';
-import { formatMoment } from './stepText';
+import { formatMoment } from './formatMoment';
 
 // Longer than any valid amount, so that 1000 gets an error instead of becoming 100.
 const MAX_AMOUNT_LENGTH = 6;
+const QUICK_AMOUNTS = {
+  days: [7, 14, 21, 30],
+  hours: [24, 48, 72],
+};
 
-function PeriodPage({ calculator, onShowPresets, onDone }) {
+function PeriodPage({ calculator, onDone }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { fields, errors, calculation, changeFields } = calculator;
@@ -52,6 +50,16 @@ function PeriodPage({ calculator, onShowPresets, onDone }) {
         maxLength={MAX_AMOUNT_LENGTH}
         selectTextOnFocus
       />
+      <ChipRow>
+        {QUICK_AMOUNTS[fields.unit].map(count => (
+          <Chip
+            key={count}
+            title={t(`deadlines.period.${fields.unit}`, { count })}
+            isSelected={String(count) === fields.amountText}
+            onPress={() => changeField('amountText', String(count))}
+          />
+        ))}
+      </ChipRow>
       <SegmentedControl
         label={t('deadlines.period.unit')}
         options={UNITS.map(value => ({
@@ -70,73 +78,14 @@ function PeriodPage({ calculator, onShowPresets, onDone }) {
         value={fields.direction}
         onChange={direction => changeField('direction', direction)}
       />
-      <RowGroup>
-        <ListRow
-          icon={Scale}
-          title={t('deadlines.period.common')}
-          subtitle={t('deadlines.period.commonDetail')}
-          onPress={onShowPresets}
-        />
-      </RowGroup>
     </SheetPage>
-  );
-}
-
-function PresetPage({ selectedPreset, onSelect, onBack }) {
-  const { t } = useTranslation();
-
-  function renderPreset({ item: preset }) {
-    return (
-      <PresetOption
-        preset={preset}
-        isSelected={preset === selectedPreset}
-        onPress={() => onSelect(preset)}
-      />
-    );
-  }
-
-  return (
-    <SheetPage
-      title={t('deadlines.period.common')}
-      onBack={onBack}
-      isScrollable={false}
-    >
-      <SheetList
-        data={PRESETS}
-        initialNumToRender={PRESETS.length}
-        renderItem={renderPreset}
-      />
-    </SheetPage>
-  );
-}
-
-function PeriodPages({ calculator, onDone }) {
-  const [isShowingPresets, setIsShowingPresets] = useState(false);
-
-  function selectPreset(preset) {
-    calculator.applyPreset(preset);
-    onDone();
-  }
-
-  return isShowingPresets ? (
-    <PresetPage
-      selectedPreset={calculator.fields.preset}
-      onSelect={selectPreset}
-      onBack={() => setIsShowingPresets(false)}
-    />
-  ) : (
-    <PeriodPage
-      calculator={calculator}
-      onShowPresets={() => setIsShowingPresets(true)}
-      onDone={onDone}
-    />
   );
 }
 
 export function PeriodSheet({ isOpen, onClose, calculator }) {
   return (
     <Sheet isOpen={isOpen} onClose={onClose}>
-      <PeriodPages calculator={calculator} onDone={onClose} />
+      <PeriodPage calculator={calculator} onDone={onClose} />
     </Sheet>
   );
 }

@@ -18,7 +18,7 @@ import { collapseWhitespace } from '../../domain/text/normalizeText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { translateError } from '../../locales/translateError';
 import { saveCalculation } from '../../store/calculations/saveCalculation';
-import { formatMoment } from './stepText';
+import { formatMoment } from './formatMoment';
 
 const TITLE_PAGE = { name: 'title' };
 

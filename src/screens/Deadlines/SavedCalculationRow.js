@@ -8,7 +8,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useProjectWithClient } from '../../hooks/useProjectWithClient';
 import { useStyles } from '../../hooks/useStyles';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
-import { formatMoment } from './stepText';
+import { formatMoment } from './formatMoment';
 
 function DateTile({ date }) {
   const { formatDate } = useFormatter();

@@ -1,7 +1,7 @@
 import { getDatePart, getTimePart } from '../../domain/deadlines/courtClock';
 import { COVERED_YEARS } from '../../domain/deadlines/holidays';
 import { i18n } from '../../locales/i18n';
-import { formatMoment } from './stepText';
+import { formatMoment } from './formatMoment';
 
 export function describePeriod({ amount, unit, direction }) {
   if (Number.isNaN(amount)) {
@@ -18,7 +18,11 @@ export function describePreset(preset) {
   const period = describePeriod({ ...preset, unit: 'days' });
   return {
     title,
-    detail: i18n.t('deadlines.period.presetDetail', { period, trigger, rule }),
+    subtitle: i18n.t('deadlines.period.presetDetail', {
+      period,
+      trigger,
+      rule,
+    }),
   };
 }
 

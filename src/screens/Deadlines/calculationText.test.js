@@ -1,7 +1,7 @@
 import { createDeadlineInput } from '../../../test/createDeadlineInput';
 import { computeDeadline } from '../../domain/deadlines/computeDeadline';
 import { COURT_STATES } from '../../domain/deadlines/holidays';
-import { PRESETS } from '../../domain/deadlines/presets';
+import { PRESETS_BY_STAGE } from '../../domain/deadlines/presets';
 import { createFormatter } from '../../locales/createFormatter';
 import text from '../../locales/en/deadlines.json';
 import { createShareText } from './calculationText';
@@ -83,5 +83,8 @@ test('every court state has a name', () => {
 });
 
 test('every preset has a text', () => {
-  expect(Object.keys(text.presets)).toEqual(PRESETS.map(preset => preset.id));
+  const ids = Object.values(PRESETS_BY_STAGE)
+    .flat()
+    .map(preset => preset.id);
+  expect(Object.keys(text.presets).sort()).toEqual(ids.sort());
 });

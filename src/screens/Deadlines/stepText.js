@@ -1,16 +1,7 @@
-import { getDatePart, getTimePart } from '../../domain/deadlines/courtClock';
 import { isWeekendDay } from '../../domain/deadlines/excludedDays';
 import { getYear } from '../../domain/deadlines/holidays';
 import { i18n } from '../../locales/i18n';
-
-/** Formats a date or a court time. */
-export function formatMoment(at, dateStyle, { formatDate, formatTime }) {
-  const date = formatDate(getDatePart(at), dateStyle);
-  const time = getTimePart(at);
-  return time
-    ? i18n.t('deadlines.dateAndTime', { date, time: formatTime(time) })
-    : date;
-}
+import { formatMoment } from './formatMoment';
 
 function describeSkippedDay({ date, kind, name, isObserved }, formatter) {
   return i18n.t(`deadlines.skippedDays.${kind}`, {

@@ -11,12 +11,13 @@ import { IconButton } from '../../../components/common/IconButton';
 import { Touchable } from '../../../components/common/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
 import { countDaysBetween } from '../../../domain/dates/calendarDate';
-import { getDeadlineFormValues } from '../../../domain/projects/deadlineForm';
+import { getDeadlineDate } from '../../../domain/projects/projectDeadlines';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLayout } from '../../../hooks/useLayout';
 import { selectCalculationsByDeadlineId } from '../../../store/calculations/calculationSelectors';
 import { selectToday } from '../../../store/device/deviceSlice';
 import { MIN_TARGET_SIZE } from '../../../theme/metrics';
+import { formatMoment } from '../../Deadlines/formatMoment';
 import { useDueBadge } from '../list/useDueBadge';
 
 /** The days until dueDate, in the tone that the Projects list gives that date. */
@@ -35,7 +36,7 @@ function CountdownBadge({ dueDate }) {
 export function DeadlineRow({ deadline, isProjectOpen, onToggleDone, onEdit }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDate, formatTime } = useFormatter();
+  const formatter = useFormatter();
   const { isStacked } = useLayout();
   const navigation = useNavigation();
   const calculation = useSelector(
@@ -43,8 +44,6 @@ export function DeadlineRow({ deadline, isProjectOpen, onToggleDone, onEdit }) {
   );
 
   const title = deadline.title || t('projects.deadlines.untitled');
-  const { date, time } = getDeadlineFormValues(deadline);
-  const dateText = formatDate(date, 'full');
   const isDone = Boolean(deadline.completedAt);
   const CheckIcon = isDone ? CircleCheck : Circle;
 
@@ -76,12 +75,7 @@ export function DeadlineRow({ deadline, isProjectOpen, onToggleDone, onEdit }) {
             {title}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {time
-              ? t('projects.deadlines.dateAndTime', {
-                  date: dateText,
-                  time: formatTime(time),
-                })
-              : dateText}
+            {formatMoment(deadline.dueAt, 'full', formatter)}
           </AppText>
           {calculation && !deadline.dueAt.startsWith(calculation.resultAt) && (
             <AppText variant="caption" color="warning">
@@ -89,7 +83,9 @@ export function DeadlineRow({ deadline, isProjectOpen, onToggleDone, onEdit }) {
             </AppText>
           )}
         </View>
-        {isProjectOpen && !isDone && <CountdownBadge dueDate={date} />}
+        {isProjectOpen && !isDone && (
+          <CountdownBadge dueDate={getDeadlineDate(deadline)} />
+        )}
       </Touchable>
       {calculation && (
         <IconButton

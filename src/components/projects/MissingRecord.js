@@ -1,13 +1,13 @@
 import FolderX from 'lucide-react-native/icons/folder-x';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
-import { Card } from '../../../components/common/Card';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { ScreenHeader } from '../../../components/common/ScreenHeader';
-import { ScrollContent } from '../../../components/common/ScrollContent';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { ScrollContent } from '../common/ScrollContent';
 
-/** Replaces the detail of a project or client that was deleted while it was open. */
-export function MissingRecord({ screenTitle, title, onBack }) {
+/** Replaces the detail of a project, client or calculation that was deleted while it was open. */
+export function MissingRecord({ screenTitle, title, message, onBack }) {
   const { t } = useTranslation();
   return (
     <>
@@ -18,7 +18,7 @@ export function MissingRecord({ screenTitle, title, onBack }) {
             icon={FolderX}
             tone="neutral"
             title={title}
-            message={t('projects.detail.missingMessage')}
+            message={message ?? t('projects.detail.missingMessage')}
           >
             <Button
               title={t('projects.detail.goBack')}
