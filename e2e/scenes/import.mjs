@@ -74,7 +74,10 @@ export const scenes = [
   },
   {
     name: 'duplicates',
-    run: page => previewLines(page, MIXED_ROWS.slice(0, 1)),
+    async run(page) {
+      await pasteLines(page, MIXED_ROWS.slice(0, 1));
+      await page.getByText('Nothing new here').waitFor();
+    },
   },
   {
     name: 'long-text',

@@ -112,6 +112,20 @@ export const scenes = [
   { name: 'newer-file', run: page => syncWithFiles(page, ['{"version":2}']) },
   { name: 'damaged-file', run: page => syncWithFiles(page, ['{']) },
   { name: 'missing-file', run: deleteFile },
+  {
+    name: 'erase',
+    async run(page) {
+      await deleteFile(page);
+      await pressButton(page, 'Erase this device');
+    },
+  },
+  {
+    name: 'sign-in-again',
+    async run(page) {
+      await showOnLog(signOut)(page);
+      await pressButton(page, 'Turn sync back on');
+    },
+  },
   { name: 'other-file', run: page => syncWithFiles(page, [EMPTY_FILE]) },
   {
     name: 'turn-off',
@@ -124,6 +138,7 @@ export const scenes = [
   { name: 'log-signed-out', run: showOnLog(signOut) },
   { name: 'log-question', run: showOnLog(deleteFile) },
   { name: 'backup', run: openBackup },
+  { name: 'backup-new-device', scenario: 'blank', run: openBackup },
   {
     name: 'backup-error',
     controls: { shareFault: 'failed' },

@@ -81,3 +81,11 @@ test('a backup that cannot be written shows an error', async () => {
   await press('Back up to a file');
   expect(screen.getByText('The backup could not be made')).toBeOnTheScreen();
 });
+
+test('a device without projects offers restoring first', async () => {
+  await renderApp();
+  await openBackupScreen();
+  expect(
+    screen.getAllByRole('button', { name: /a file$/ })[0],
+  ).toHaveAccessibleName('Restore from a file');
+});

@@ -130,9 +130,32 @@ test('a paste of stored entries offers nothing to import', async () => {
   const entries = [createEntry({ date: '2027-01-05', narrative: 'Call' })];
   await openImport({ ...HARBOR_RECORDS, entries });
   await pasteLines([CALL]);
-  expect(
-    screen.getByRole('button', { name: 'No valid rows to import' }),
-  ).toBeDisabled();
+  expect(screen.queryByRole('button', { name: /valid row/ })).toBeNull();
+});
+
+test('a paste with nothing new can be left without a question', async () => {
+  await openImport();
+  await pasteLines(['client,Harbor Co']);
+  await press('Done');
+  expect(screen.queryByLabelText(BOX)).toBeNull();
+});
+
+test('finishing says how many uncorrected rows are dropped', async () => {
+  await openImport();
+  await pasteLines([CALL, BAD_DATE]);
+  await press('Import 1 valid row');
+  await advanceTime();
+  await press('Finish without 1 row');
+  expect(screen.queryByLabelText(BOX)).toBeNull();
+});
+
+test('Undo brings back a line that was left out', async () => {
+  await openImport();
+  await pasteLines([CALL, BAD_DATE]);
+  await press(/^Line 2/);
+  await press('Leave this line out');
+  await press('Undo');
+  expect(screen.getByLabelText(BOX)).toHaveDisplayValue(`${CALL}\n${BAD_DATE}`);
 });
 
 test('over 5,000 lines are refused with their count', async () => {

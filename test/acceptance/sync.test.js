@@ -12,10 +12,20 @@ import {
   renderApp,
   restartApp,
   runRowAction,
+  typeText,
 } from '../renderApp';
 
 const RECORDS = { ...HARBOR_RECORDS, entries: [createEntry()] };
 const ENTRY_ROW = /Review notice/;
+
+const OTHER_FILE = JSON.stringify({
+  version: 1,
+  datasetId: 'other',
+  clients: [],
+  projects: [],
+  entries: [],
+  triggerWords: [],
+});
 
 let account;
 
@@ -58,6 +68,12 @@ async function renderQuestion(files) {
   await foregroundApp(app);
   await press('See what to do');
   return app;
+}
+
+async function eraseThisDevice() {
+  await press('Erase this device');
+  await typeText('Type “DELETE” to confirm', 'DELETE');
+  await press('Delete everything');
 }
 
 beforeEach(() => {
@@ -141,6 +157,16 @@ describe('status', () => {
     expect(screen.getByText('Signed out of iCloud')).toBeOnTheScreen();
     expect(queryEntryRow(screen)).toBeOnTheScreen();
   });
+
+  test('the sign-out notice leads straight to signing in', async () => {
+    const app = await renderSyncedDevice();
+    app.icloud.setFault('refusing');
+    await foregroundApp(app);
+    app.icloud.setFault(null);
+    await press('Turn sync back on');
+    await press('Turn on iCloud sync');
+    expect(screen.getByText('Synced with iCloud')).toBeOnTheScreen();
+  });
 });
 
 describe('questions', () => {
@@ -159,16 +185,21 @@ describe('questions', () => {
 
   test('Erase this device removes the local records', async () => {
     const { services } = await renderQuestion([]);
-    await press('Erase this device');
-    await press('Erase');
+    await eraseThisDevice();
     expect(JSON.stringify(services.storage.getContents())).not.toMatch(
       ENTRY_ROW,
     );
   });
 
+  test('Erase this device leaves the cloud file as it is', async () => {
+    await renderQuestion([OTHER_FILE]);
+    await eraseThisDevice();
+    expect(account.getFiles()).toEqual([OTHER_FILE]);
+  });
+
   test('a damaged file is replaced after a confirmation', async () => {
     await renderQuestion(['{']);
-    await press('Replace the cloud copy with this device’s data');
+    await press('Replace the damaged copy');
     expect(account.getFiles()).toEqual(['{']);
     await press('Replace');
     expect(account.getFiles()[0]).toMatch(ENTRY_ROW);

@@ -24,16 +24,23 @@ export function SyncNotice({ style }) {
     return null;
   }
 
-  const openStorage = () => navigation.navigate('Storage');
   const actions = isSignedOut
     ? [
-        { title: t('sync.notice.turnOn'), onPress: openStorage },
+        {
+          title: t('sync.notice.turnOn'),
+          onPress: () => navigation.navigate('Storage', { offersSignIn: true }),
+        },
         {
           title: t('sync.notice.dismiss'),
           onPress: () => dispatch(signedOutNoticeDismissed()),
         },
       ]
-    : [{ title: t('sync.notice.review'), onPress: openStorage }];
+    : [
+        {
+          title: t('sync.notice.review'),
+          onPress: () => navigation.navigate('Storage'),
+        },
+      ];
 
   return (
     <Notice

@@ -8,10 +8,12 @@ import { useDeletion } from './useDeletion';
 
 /**
  * The second confirmation is a page, not a dialog, because both of its answers
- * delete data: dismissing a dialog must not count as one.
+ * delete data: dismissing a dialog must not count as one. With
+ * route.params.keepsCloudFile the user has already chosen this device only.
  */
-export function DeleteDataScreen() {
+export function DeleteDataScreen({ route }) {
   const isSyncOn = useSelector(selectIsSyncOn);
+  const asksAboutCloud = isSyncOn && !route.params?.keepsCloudFile;
   const providerName = useProviderName();
   const { deletion, deleteData } = useDeletion();
   // Held here because deleting turns sync off and forgets the provider.
@@ -28,9 +30,12 @@ export function DeleteDataScreen() {
   }
   return (
     <TypedConfirmation
+      asksAboutCloud={asksAboutCloud}
       deletion={deletion}
       onConfirm={() =>
-        isSyncOn ? setAskedProviderName(providerName) : deleteData('device')
+        asksAboutCloud
+          ? setAskedProviderName(providerName)
+          : deleteData('device')
       }
     />
   );

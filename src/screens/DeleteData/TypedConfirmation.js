@@ -19,7 +19,7 @@ import { selectRecordCounts } from '../../store/deletion/selectRecordCounts';
 import { selectIsSyncOn } from '../../store/sync/syncSelectors';
 import { FailureNotice } from './FailureNotice';
 
-export function TypedConfirmation({ deletion, onConfirm }) {
+export function TypedConfirmation({ asksAboutCloud, deletion, onConfirm }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatCount } = useFormatter();
@@ -46,7 +46,9 @@ export function TypedConfirmation({ deletion, onConfirm }) {
             enterKeyHint="done"
           />
           <Button
-            title={t(`settings.deletion.${isSyncOn ? 'continue' : 'confirm'}`)}
+            title={t(
+              `settings.deletion.${asksAboutCloud ? 'continue' : 'confirm'}`,
+            )}
             variant="danger"
             isDisabled={typedText.trim().toUpperCase() !== word}
             isBusy={deletion.status === 'running'}
@@ -64,8 +66,15 @@ export function TypedConfirmation({ deletion, onConfirm }) {
             message={t('settings.deletion.message')}
           />
         </Card>
-        {provider && !isSyncOn && (
-          <Notice message={t('settings.deletion.earlierSync', { provider })} />
+        {provider && !asksAboutCloud && (
+          <Notice
+            message={t(
+              isSyncOn
+                ? 'settings.deletion.cloudKept'
+                : 'settings.deletion.earlierSync',
+              { provider },
+            )}
+          />
         )}
         <RowGroup>
           {Object.entries(recordCounts).map(([collectionName, count]) => (

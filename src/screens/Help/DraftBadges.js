@@ -2,14 +2,14 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/common/Badge';
+import { BadgeRow } from '../../components/common/BadgeRow';
 import {
   BillableBadge,
   DurationBadge,
 } from '../../components/entries/FieldBadges';
+import { EXAMPLE_PROJECTS } from '../../components/examples/exampleRecords';
 import { useFormatter } from '../../hooks/useFormatter';
-import { EXAMPLE_PROJECTS } from './helpExamples';
 
 /** The fields that the parser read from an example. */
 export function DraftBadges({ draft }) {
@@ -17,7 +17,7 @@ export function DraftBadges({ draft }) {
   const { formatDay } = useFormatter();
   const project = EXAMPLE_PROJECTS.find(({ id }) => id === draft.projectId);
   return (
-    <View style={styles.badges}>
+    <BadgeRow>
       {draft.spans.some(span => span.type === 'date') && (
         <Badge icon={Calendar} tone="warning" title={formatDay(draft.date)} />
       )}
@@ -33,10 +33,6 @@ export function DraftBadges({ draft }) {
       {draft.isBillableExplicit && (
         <BillableBadge isBillable={draft.billable} />
       )}
-    </View>
+    </BadgeRow>
   );
 }
-
-const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-});

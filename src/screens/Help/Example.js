@@ -1,28 +1,23 @@
-import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { HighlightedText } from '../../components/entries/HighlightedText';
-import { useTheme } from '../../context/ThemeContext';
+import { ExampleResult } from '../../components/examples/ExampleResult';
+import { useExample } from '../../components/examples/useExample';
 import { DraftBadges } from './DraftBadges';
-import { useExample } from './useExample';
 
 function DraftResult({ draft }) {
-  const { colors } = useTheme();
   const hasFields = draft.spans.some(span => span.type !== 'trigger');
   return (
-    <View style={styles.result}>
-      <CornerDownRight size={18} color={colors.textSecondary} />
-      <View style={styles.fields}>
-        {hasFields && <DraftBadges draft={draft} />}
-        {draft.narrative !== '' && (
-          <AppText variant="caption" color="textSecondary">
-            {draft.narrative}
-          </AppText>
-        )}
-      </View>
-    </View>
+    <ExampleResult>
+      {hasFields && <DraftBadges draft={draft} />}
+      {draft.narrative !== '' && (
+        <AppText variant="caption" color="textSecondary">
+          {draft.narrative}
+        </AppText>
+      )}
+    </ExampleResult>
   );
 }
 
@@ -67,6 +62,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   text: { flexShrink: 1, lineHeight: 24 },
-  result: { flexDirection: 'row', gap: 8 },
-  fields: { flex: 1, gap: 6 },
 });

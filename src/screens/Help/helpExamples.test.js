@@ -1,5 +1,6 @@
 import { TODAY } from '../../../test/harborPractice';
-import { HELP_PAGES, parseExample } from './helpExamples';
+import { parseExample } from '../../components/examples/parseExample';
+import { HELP_PAGES } from './helpExamples';
 
 const SETTINGS = { roundingMin: 6, defaultBillable: true };
 

@@ -6,9 +6,9 @@ import { Card } from '../../components/common/Card';
 import { Section } from '../../components/common/Section';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { IMPORT_LIMITS } from '../../domain/importing/importLimits';
+import { useCountText } from '../../hooks/useCountText';
 import { useStyles } from '../../hooks/useStyles';
 import { RADII, SPACING } from '../../theme/metrics';
-import { useCountText } from './useCountText';
 
 const FORMATS = ['table', 'typed'];
 

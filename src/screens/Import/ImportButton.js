@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { useCountText } from './useCountText';
+import { useCountText } from '../../hooks/useCountText';
 
 export function ImportButton({ validCount, isPending, isImporting, onPress }) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { RefusalCard } from './RefusalCard';
 /** Everything above the preview's rows. session and filter are the results of their hooks. */
 export function ImportListHeader({ session, preview, filter, onBoxLayout }) {
   const { t } = useTranslation();
-  const { input, summary, taskName } = session;
+  const { input, summary, isUndoing } = session;
 
   function renderResult() {
     if (!preview) {
@@ -33,7 +33,7 @@ export function ImportListHeader({ session, preview, filter, onBoxLayout }) {
       {summary && (
         <ImportSummary
           summary={summary}
-          isUndoing={taskName === 'undo'}
+          isUndoing={isUndoing}
           onUndo={session.undoLastImport}
         />
       )}

@@ -5,7 +5,7 @@ import { Button } from '../../components/common/Button';
 import { CardRow } from '../../components/common/CardRow';
 import { Screen } from '../../components/common/Screen';
 import { VirtualList } from '../../components/common/VirtualList';
-import { replaceRowText } from '../../domain/importing/editImportText';
+import { useCountText } from '../../hooks/useCountText';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { createLineEdit, EditLineSheet } from './EditLineSheet';
 import { FormatExamples } from './FormatExamples';
@@ -21,8 +21,9 @@ const getRowKey = row => String(row.lineNumber);
 
 export function ImportScreen({ navigation }) {
   const { t } = useTranslation();
+  const getCountText = useCountText();
   const session = useImportSession();
-  const { input, summary, taskName, hasNewText } = session;
+  const { input, summary, isImporting } = session;
   const { preview, isPending } = useImportPreview(input);
   const filter = useRowFilter(preview, input.revision);
   const [lineEdit, setLineEdit] = useState(null);
@@ -32,7 +33,12 @@ export function ImportScreen({ navigation }) {
   });
   const hasText = input.text !== '';
   const rowCount = filter.rows.length;
-  const leaveScreen = useLeaveGuard(hasText);
+  const rowCounts = preview && !preview.refusal ? preview.rowCounts : null;
+  const hasOnlyDuplicates =
+    !isPending &&
+    rowCounts?.duplicate > 0 &&
+    rowCounts.duplicate === preview.rows.length;
+  const leaveScreen = useLeaveGuard(hasText && !hasOnlyDuplicates);
 
   const openLineEdit = useCallback(
     row => {
@@ -46,7 +52,7 @@ export function ImportScreen({ navigation }) {
   );
 
   function saveLineEdit(lineText) {
-    session.editText(replaceRowText(input.text, lineEdit.line, lineText));
+    session.editLine(lineEdit.line, lineText);
     setLineEdit(null);
   }
 
@@ -60,33 +66,38 @@ export function ImportScreen({ navigation }) {
   );
 
   function renderFooter() {
-    const validCount = preview?.rowCounts.valid ?? 0;
-    if (summary && !hasNewText && validCount === 0) {
-      return <Button title={t('common.done')} onPress={() => leaveScreen()} />;
+    if (hasOnlyDuplicates || (summary && !hasText)) {
+      return <Button title={t('common.done')} onPress={navigation.goBack} />;
+    }
+    if (!rowCounts) {
+      return null;
+    }
+    if (summary && !isPending && rowCounts.valid === 0 && rowCounts.error > 0) {
+      return (
+        <Button
+          title={getCountText('importing.finishWithout', rowCounts.error)}
+          variant="tint"
+          onPress={() => leaveScreen()}
+        />
+      );
     }
     return (
-      preview &&
-      !preview.refusal && (
-        <ImportButton
-          validCount={validCount}
-          isPending={isPending}
-          isImporting={taskName === 'import'}
-          onPress={session.importRows}
-        />
-      )
+      <ImportButton
+        validCount={rowCounts.valid}
+        isPending={isPending}
+        isImporting={isImporting}
+        onPress={session.importRows}
+      />
     );
   }
 
-  const hasOnlyErrors =
-    preview &&
-    !preview.refusal &&
-    preview.rowCounts.error === preview.rows.length;
+  const hasOnlyErrors = rowCounts?.valid === 0 && rowCounts.duplicate === 0;
   const showsExamples = hasText ? hasOnlyErrors : !summary;
 
   return (
     <Screen
       title={t('importing.title')}
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       actions={
         hasText && (
           <Button

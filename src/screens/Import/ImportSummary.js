@@ -6,9 +6,9 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
+import { useCountText } from '../../hooks/useCountText';
 import { SPACING } from '../../theme/metrics';
 import { ImportTotals } from './ImportTotals';
-import { useCountText } from './useCountText';
 
 const SKIPPED_STATUSES = ['duplicate', 'error'];
 

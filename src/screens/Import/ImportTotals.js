@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/common/Badge';
+import { BadgeRow } from '../../components/common/BadgeRow';
 import { SplitBar } from '../../components/common/SplitBar';
 import { TotalsSummary } from '../../components/entries/TotalsSummary';
-import { useCountText } from './useCountText';
+import { useCountText } from '../../hooks/useCountText';
 
 /** The hours and the records that an import adds; summary comes from summarizeImport. */
 export function ImportTotals({ summary: { recordCounts, totals } }) {
@@ -22,7 +23,7 @@ export function ImportTotals({ summary: { recordCounts, totals } }) {
           />
         </>
       )}
-      <View style={styles.badges}>
+      <BadgeRow>
         {addedCounts.map(([collectionName, count]) => (
           <Badge
             key={collectionName}
@@ -30,12 +31,11 @@ export function ImportTotals({ summary: { recordCounts, totals } }) {
             title={getCountText(`importing.added.${collectionName}`, count)}
           />
         ))}
-      </View>
+      </BadgeRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   totals: { gap: 10 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -10,9 +10,9 @@ import { useDialog } from '../../context/DialogContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { IMPORT_LIMITS } from '../../domain/importing/importLimits';
+import { useCountText } from '../../hooks/useCountText';
 import { SPACING } from '../../theme/metrics';
 import { RawTextField } from './RawTextField';
-import { useCountText } from './useCountText';
 
 /** A native text field lays out all its text on each keystroke, so longer text stays out of it. */
 const MAX_EDITABLE_LENGTH = 5000;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Chip, ChipRow } from '../../components/common/Chip';
 import { SectionLabel } from '../../components/common/SectionLabel';
-import { useCountText } from './useCountText';
+import { useCountText } from '../../hooks/useCountText';
 
 const STATUSES = ['valid', 'error', 'duplicate'];
 

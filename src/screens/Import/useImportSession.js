@@ -1,32 +1,18 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
-import { getErrorText } from '../../domain/importing/editImportText';
+import {
+  getErrorText,
+  replaceRowText,
+} from '../../domain/importing/editImportText';
 import { summarizeImport } from '../../domain/importing/summarizeImport';
+import { useBlockingTask } from '../../hooks/useBlockingTask';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useFormatter } from '../../hooks/useFormatter';
 import { commitImport, undoImport } from '../../store/importing/importThunks';
-
-// Long enough to draw the busy button before the work blocks the thread.
-const TASK_DELAY_MS = 50;
-
-/** Returns the running task's name, or null, and startTask(name, run). */
-function useDeferredTask() {
-  const [task, setTask] = useState(null);
-  useEffect(() => {
-    if (!task) {
-      return undefined;
-    }
-    const timeoutId = setTimeout(() => {
-      task.run();
-      setTask(null);
-    }, TASK_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [task]);
-  return [task?.name ?? null, (name, run) => setTask({ name, run })];
-}
 
 /**
  * Holds the text and the imports made on this visit, which undo newest first.
@@ -38,7 +24,9 @@ export function useImportSession() {
   const { haptics } = useServices();
   const showToast = useToast();
   const confirmDiscard = useConfirmDiscard();
-  const [taskName, startTask] = useDeferredTask();
+  const { formatCount } = useFormatter();
+  const [isImporting, runImport] = useBlockingTask();
+  const [isUndoing, runUndo] = useBlockingTask();
   const [imports, setImports] = useState([]);
   const [input, setInput] = useState({
     text: '',
@@ -72,6 +60,27 @@ export function useImportSession() {
     });
   }
 
+  function editText(text) {
+    if (text === '') {
+      replaceText('');
+    } else {
+      changeInput({ text });
+    }
+  }
+
+  /** line is a preview row or its header. An empty lineText removes it, with Undo. */
+  function editLine(line, lineText) {
+    editText(replaceRowText(input.text, line, lineText));
+    if (lineText === '') {
+      showToast({
+        message: t('importing.edit.removed', {
+          line: formatCount(line.lineNumber),
+        }),
+        onAction: () => restoreInput(input),
+      });
+    }
+  }
+
   function saveValidRows() {
     const { preview, savedRecords } = dispatch(
       commitImport(input.text, input.preferredDateOrder),
@@ -93,22 +102,23 @@ export function useImportSession() {
 
   function importRows() {
     Keyboard.dismiss();
-    startTask('import', saveValidRows);
+    runImport(saveValidRows);
   }
 
   /** Undo puts the imported text back, so it asks before replacing newer text. */
   async function undoLastImport() {
     if (!hasNewText || (await confirmDiscard())) {
-      startTask('undo', removeLastImport);
+      runUndo(removeLastImport);
     }
   }
 
   return {
     input,
-    taskName,
-    hasNewText,
+    isImporting,
+    isUndoing,
     summary: lastImport?.summary,
-    editText: text => (text ? changeInput({ text }) : replaceText('')),
+    editText,
+    editLine,
     setDateOrder: preferredDateOrder => changeInput({ preferredDateOrder }),
     replaceText,
     clearText,

@@ -5,28 +5,26 @@ import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
-import { ListRow } from '../../components/common/ListRow';
+import { ExplanationRow } from '../../components/common/ExplanationRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
+import { PrivacyRows } from '../../components/sync/PrivacyRows';
 import { selectStorageMode } from '../../store/sync/syncSelectors';
-import { PrivacyRows } from '../Sync/PrivacyRows';
-import { StorageRows } from '../Sync/StorageRows';
 import { DeleteDataRow } from './DeleteDataRow';
+import { StorageRows } from './StorageRows';
 
 function PointRow({ name, icon }) {
   const { t } = useTranslation();
   return (
-    <ListRow
+    <ExplanationRow
       icon={icon}
       title={t(`settings.privacy.points.${name}.title`)}
       subtitle={t(`settings.privacy.points.${name}.text`)}
-      style={styles.point}
     />
   );
 }
@@ -73,5 +71,3 @@ export function PrivacyScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ point: { alignItems: 'flex-start' } });

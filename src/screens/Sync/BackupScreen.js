@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Sheet } from '../../components/common/Sheet';
 import { useToast } from '../../context/ToastContext';
+import { selectProjects } from '../../store/projects/projectSelectors';
 import { RestoreBackupCard } from './RestoreBackupCard';
 import { RestorePreviewPage } from './RestorePreviewPage';
 import { ShareBackupCard } from './ShareBackupCard';
@@ -11,6 +13,8 @@ import { ShareBackupCard } from './ShareBackupCard';
 export function BackupScreen({ navigation }) {
   const { t } = useTranslation();
   const showToast = useToast();
+  // Someone with nothing to back up has come to restore.
+  const hasProjects = useSelector(selectProjects).length > 0;
   const [pickedFile, setPickedFile] = useState(null);
 
   function handleRestored() {
@@ -21,8 +25,12 @@ export function BackupScreen({ navigation }) {
   return (
     <Screen title={t('sync.backup.title')} onBack={navigation.goBack}>
       <ScrollContent>
-        <ShareBackupCard />
-        <RestoreBackupCard onPicked={setPickedFile} />
+        {hasProjects && <ShareBackupCard isMainAction />}
+        <RestoreBackupCard
+          isMainAction={!hasProjects}
+          onPicked={setPickedFile}
+        />
+        {!hasProjects && <ShareBackupCard />}
       </ScrollContent>
       <Sheet isOpen={pickedFile !== null} onClose={() => setPickedFile(null)}>
         {pickedFile && (

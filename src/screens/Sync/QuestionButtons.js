@@ -3,10 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/common/Button';
-import { useProviderName } from '../../components/sync/useProviderName';
 import { useDialog } from '../../context/DialogContext';
-import { useToast } from '../../context/ToastContext';
-import { eraseDevice } from '../../store/deletion/eraseDevice';
 import {
   mergeWithCloudFile,
   replaceInvalidCloudFile,
@@ -53,33 +50,7 @@ export function InvalidFileButtons() {
 export function DatasetButtons() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const showDialog = useDialog();
-  const showToast = useToast();
   const navigation = useNavigation();
-  const provider = useProviderName();
-
-  async function handleErase() {
-    const isConfirmed = await showDialog({
-      title: t('sync.confirmErase.title'),
-      message: t('sync.confirmErase.message', { provider }),
-      confirmLabel: t('sync.confirmErase.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
-      await dispatch(eraseDevice());
-      navigation.reset({ routes: [{ name: 'Welcome' }] });
-      showToast({ message: t('sync.confirmErase.done') });
-    } catch {
-      showDialog({
-        title: t('sync.confirmErase.failedTitle'),
-        message: t('sync.confirmErase.failedMessage'),
-      });
-    }
-  }
-
   return (
     <>
       <Button
@@ -90,7 +61,9 @@ export function DatasetButtons() {
       <Button
         title={t('sync.answers.erase')}
         variant="danger"
-        onPress={handleErase}
+        onPress={() =>
+          navigation.navigate('DeleteData', { keepsCloudFile: true })
+        }
       />
     </>
   );

@@ -1,28 +1,23 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
-import { ListRow } from '../../components/common/ListRow';
 import { useDialog } from '../../context/DialogContext';
 import { MAX_BACKUP_MEGABYTES } from '../../domain/backup/backupFile';
+import { useBlockingTask } from '../../hooks/useBlockingTask';
 import { pickBackup } from '../../store/backup/backupThunks';
-import { SPACING } from '../../theme/metrics';
+import { BackupCard } from './BackupCard';
 
 /** onPicked receives `{ backup, preview }` of a valid file. */
-export function RestoreBackupCard({ onPicked }) {
+export function RestoreBackupCard({ isMainAction, onPicked }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const showDialog = useDialog();
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPicking, runPick] = useBlockingTask();
 
   async function handlePick() {
-    setIsPicking(true);
-    const result = await dispatch(pickBackup());
-    setIsPicking(false);
+    const result = await runPick(() => dispatch(pickBackup()));
     if (result?.errorCode) {
       const textKey = `sync.backup.errors.${result.errorCode}`;
       showDialog({
@@ -37,25 +32,19 @@ export function RestoreBackupCard({ onPicked }) {
   }
 
   return (
-    <Card style={styles.card}>
-      <ListRow
-        icon={ArchiveRestore}
-        title={t('sync.backup.pickTitle')}
-        subtitle={t('sync.backup.pickMessage')}
-        style={styles.row}
-      />
+    <BackupCard
+      isMainAction={isMainAction}
+      icon={ArchiveRestore}
+      title={t('sync.backup.pickTitle')}
+      message={t('sync.backup.pickMessage')}
+    >
       <Button
         title={t('sync.backup.pick')}
         icon={FolderOpen}
-        variant="tint"
+        variant={isMainAction ? 'primary' : 'tint'}
         isBusy={isPicking}
         onPress={handlePick}
       />
-    </Card>
+    </BackupCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.screen, padding: 24 },
-  row: { alignItems: 'flex-start', paddingHorizontal: 0, paddingVertical: 0 },
-});

@@ -14,10 +14,11 @@ import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SheetPage } from '../../components/common/SheetPage';
 import { SwitchRow } from '../../components/common/SwitchRow';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useBlockingTask } from '../../hooks/useBlockingTask';
+import { useCountText } from '../../hooks/useCountText';
+import { useFormatInstant } from '../../hooks/useFormatInstant';
 import { useLayout } from '../../hooks/useLayout';
 import { restoreBackup } from '../../store/backup/backupThunks';
-import { useFormatInstant } from './useFormatInstant';
 
 const COLLECTION_ICONS = {
   entries: Clock,
@@ -37,23 +38,13 @@ function listChangeKinds(counts) {
   return Object.keys(CHANGE_TONES).filter(kind => counts[kind] > 0);
 }
 
-function useCountText() {
-  const { t } = useTranslation();
-  const { formatCount } = useFormatter();
-  return (key, count) =>
-    t(`sync.backup.preview.${key}`, {
-      count,
-      formattedCount: formatCount(count),
-    });
-}
-
 function CollectionRow({ collectionName, counts }) {
   const { t } = useTranslation();
   const getCountText = useCountText();
   const { isStacked } = useLayout();
   const changes = listChangeKinds(counts).map(kind => ({
     tone: CHANGE_TONES[kind],
-    title: getCountText(kind, counts[kind]),
+    title: getCountText(`sync.backup.preview.${kind}`, counts[kind]),
   }));
   const changeText =
     changes.map(change => change.title).join(', ') ||
@@ -64,7 +55,7 @@ function CollectionRow({ collectionName, counts }) {
       icon={COLLECTION_ICONS[collectionName]}
       tone={changes.length > 0 ? 'primary' : 'neutral'}
       title={t(`sync.backup.preview.collections.${collectionName}`)}
-      subtitle={getCountText('total', counts.total)}
+      subtitle={getCountText('sync.backup.preview.total', counts.total)}
       value={hasBadges ? null : changeText}
       trailing={
         hasBadges && (
@@ -89,7 +80,7 @@ export function RestorePreviewPage({ backup, preview, onRestored }) {
   const [includesSettings, setIncludesSettings] = useState(
     preview.isDeviceEmpty,
   );
-  const [isRestoring, setIsRestoring] = useState(false);
+  const [isRestoring, runRestore] = useBlockingTask();
 
   const hasEffect =
     includesDeleted ||
@@ -97,9 +88,8 @@ export function RestorePreviewPage({ backup, preview, onRestored }) {
     Object.values(preview.counts).flatMap(listChangeKinds).length > 0;
 
   async function handleRestore() {
-    setIsRestoring(true);
-    await dispatch(
-      restoreBackup(backup, { includesDeleted, includesSettings }),
+    await runRestore(() =>
+      dispatch(restoreBackup(backup, { includesDeleted, includesSettings })),
     );
     onRestored();
   }
@@ -137,7 +127,10 @@ export function RestorePreviewPage({ backup, preview, onRestored }) {
       <RowGroup>
         {preview.deletedSinceCount > 0 && (
           <SwitchRow
-            title={getCountText('includeDeleted', preview.deletedSinceCount)}
+            title={getCountText(
+              'sync.backup.preview.includeDeleted',
+              preview.deletedSinceCount,
+            )}
             subtitle={t('sync.backup.preview.includeDeletedHint')}
             isOn={includesDeleted}
             onChange={setIncludesDeleted}

@@ -5,52 +5,50 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
-import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
+import { useBlockingTask } from '../../hooks/useBlockingTask';
 import { shareBackup } from '../../store/backup/backupThunks';
+import { BackupCard } from './BackupCard';
 
-export function ShareBackupCard() {
+export function ShareBackupCard({ isMainAction }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [isSharing, setIsSharing] = useState(false);
+  const [isSharing, runShare] = useBlockingTask();
   const [hasFailed, setHasFailed] = useState(false);
 
   async function handleShare() {
-    setIsSharing(true);
     setHasFailed(false);
     try {
-      await dispatch(shareBackup());
+      await runShare(() => dispatch(shareBackup()));
     } catch {
       setHasFailed(true);
     }
-    setIsSharing(false);
   }
 
   return (
-    <Card>
-      <EmptyState
-        icon={Archive}
-        title={t('sync.backup.shareTitle')}
-        message={t('sync.backup.shareMessage')}
-      >
-        {hasFailed && (
-          <Notice
-            tone="danger"
-            title={t('sync.backup.shareFailedTitle')}
-            message={t('sync.backup.shareFailedMessage')}
-          />
-        )}
-        <Button
-          title={t('sync.backup.share')}
-          icon={Share}
-          isBusy={isSharing}
-          onPress={handleShare}
+    <BackupCard
+      isMainAction={isMainAction}
+      icon={Archive}
+      title={t('sync.backup.shareTitle')}
+      message={t('sync.backup.shareMessage')}
+    >
+      {hasFailed && (
+        <Notice
+          tone="danger"
+          title={t('sync.backup.shareFailedTitle')}
+          message={t('sync.backup.shareFailedMessage')}
         />
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {t('sync.backup.shareFootnote')}
-        </AppText>
-      </EmptyState>
-    </Card>
+      )}
+      <Button
+        title={t('sync.backup.share')}
+        icon={Share}
+        variant={isMainAction ? 'primary' : 'tint'}
+        isBusy={isSharing}
+        onPress={handleShare}
+      />
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {t('sync.backup.shareFootnote')}
+      </AppText>
+    </BackupCard>
   );
 }

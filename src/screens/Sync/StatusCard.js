@@ -9,6 +9,7 @@ import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { STATUS_APPEARANCE } from '../../components/sync/statusAppearance';
+import { useLastSyncText } from '../../components/sync/useLastSyncText';
 import { useProviderName } from '../../components/sync/useProviderName';
 import { SYNC_PROBLEMS } from '../../domain/sync/syncProblems';
 import {
@@ -19,7 +20,6 @@ import {
 } from '../../store/sync/syncSelectors';
 import { syncNow } from '../../store/sync/syncThunks';
 import { DatasetButtons, InvalidFileButtons } from './QuestionButtons';
-import { useLastSyncText } from './useLastSyncText';
 
 const QUESTION_BUTTONS = {
   [SYNC_PROBLEMS.invalidFile]: InvalidFileButtons,

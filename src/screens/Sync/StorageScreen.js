@@ -5,26 +5,31 @@ import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
 import { Sheet } from '../../components/common/Sheet';
+import { PrivacyRows } from '../../components/sync/PrivacyRows';
 import { useProviderName } from '../../components/sync/useProviderName';
 import { useDialog } from '../../context/DialogContext';
 import {
   selectHasPendingChanges,
+  selectProvider,
   selectStorageMode,
 } from '../../store/sync/syncSelectors';
 import { stopSync } from '../../store/sync/syncThunks';
-import { PrivacyRows } from './PrivacyRows';
 import { StatusCard } from './StatusCard';
 import { StorageModeRows } from './StorageModeRows';
 import { TurnOnSyncPage } from './TurnOnSyncPage';
 
-export function StorageScreen({ navigation }) {
+/** With route.params.offersSignIn it opens on the sheet of the provider that was chosen last. */
+export function StorageScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const showDialog = useDialog();
   const providerName = useProviderName();
   const storageMode = useSelector(selectStorageMode);
   const hasPendingChanges = useSelector(selectHasPendingChanges);
-  const [offeredProvider, setOfferedProvider] = useState(null);
+  const lastProvider = useSelector(selectProvider);
+  const [offeredProvider, setOfferedProvider] = useState(
+    route.params?.offersSignIn ? lastProvider : null,
+  );
   const closeSheet = () => setOfferedProvider(null);
 
   async function confirmTurnOff() {

@@ -5,10 +5,10 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { SheetPage } from '../../components/common/SheetPage';
+import { PrivacyRows } from '../../components/sync/PrivacyRows';
 import { CLOUD_ERROR_CODES } from '../../domain/cloud/cloudErrors';
 import { selectStorageMode } from '../../store/sync/syncSelectors';
 import { startSync } from '../../store/sync/syncThunks';
-import { PrivacyRows } from './PrivacyRows';
 
 function getErrorKey(error, provider) {
   if (error.code === CLOUD_ERROR_CODES.signedOut) {

@@ -47,6 +47,7 @@ export function TriggerWordFields({ form: { control, setFocus }, word }) {
         label={t('triggerWords.editor.word')}
         placeholder={t('triggerWords.editor.wordPlaceholder')}
         hint={wordHint}
+        autoFocus={word === ''}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="next"

@@ -1,14 +1,14 @@
-import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
+import { BadgeRow } from '../../components/common/BadgeRow';
 import { Card } from '../../components/common/Card';
 import {
   BillableBadge,
   DurationBadge,
 } from '../../components/entries/FieldBadges';
-import { useTheme } from '../../context/ThemeContext';
+import { ExampleResult } from '../../components/examples/ExampleResult';
 import { roundUpDuration } from '../../domain/entries/hours';
 import { selectSettings } from '../../store/settings/settingsSlice';
 
@@ -17,7 +17,7 @@ const MAX_LINE_COUNT = 4;
 /** Shows what typing a word puts in an entry. */
 export function TriggerWordPreview({ triggerWord }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+
   const { roundingMin } = useSelector(selectSettings);
   const { word, expansion, defaultBillable, defaultDurationMin } = triggerWord;
   const hasDuration = defaultDurationMin > 0;
@@ -38,27 +38,24 @@ export function TriggerWordPreview({ triggerWord }) {
           </AppText>
         )}
       </View>
-      <View style={styles.result}>
-        <CornerDownRight size={18} color={colors.textSecondary} />
-        <View style={styles.entry}>
-          <AppText
-            color={expansion ? 'text' : 'textSecondary'}
-            numberOfLines={MAX_LINE_COUNT}
-          >
-            {expansion || t('triggerWords.preview.emptyExpansion')}
-          </AppText>
-          {(hasDuration || hasBillable) && (
-            <View style={styles.badges}>
-              {hasDuration && (
-                <DurationBadge
-                  durationMin={roundUpDuration(defaultDurationMin, roundingMin)}
-                />
-              )}
-              {hasBillable && <BillableBadge isBillable={defaultBillable} />}
-            </View>
-          )}
-        </View>
-      </View>
+      <ExampleResult>
+        <AppText
+          color={expansion ? 'text' : 'textSecondary'}
+          numberOfLines={MAX_LINE_COUNT}
+        >
+          {expansion || t('triggerWords.preview.emptyExpansion')}
+        </AppText>
+        {(hasDuration || hasBillable) && (
+          <BadgeRow>
+            {hasDuration && (
+              <DurationBadge
+                durationMin={roundUpDuration(defaultDurationMin, roundingMin)}
+              />
+            )}
+            {hasBillable && <BillableBadge isBillable={defaultBillable} />}
+          </BadgeRow>
+        )}
+      </ExampleResult>
     </Card>
   );
 }
@@ -71,7 +68,4 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: 8,
   },
-  result: { flexDirection: 'row', gap: 8 },
-  entry: { flex: 1, gap: 8 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

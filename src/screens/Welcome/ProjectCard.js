@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import {
+  EXAMPLE_CLIENTS,
+  EXAMPLE_PROJECTS,
+} from '../../components/examples/exampleRecords';
 import { ClientAvatar } from '../../components/projects/ClientAvatar';
-import { EXAMPLE_CLIENTS, EXAMPLE_PROJECTS } from '../Help/helpExamples';
 import { FloatingCard, PictureText } from './Illustration';
 
 /** A picture of an example project's row. subtitle defaults to the client's name. */

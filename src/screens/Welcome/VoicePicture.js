@@ -3,11 +3,11 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HighlightedText } from '../../components/entries/HighlightedText';
+import { useExample } from '../../components/examples/useExample';
 import { useTheme } from '../../context/ThemeContext';
 import { formatMinutesAsHours } from '../../domain/entries/hours';
 import { useStyles } from '../../hooks/useStyles';
 import { RADII } from '../../theme/metrics';
-import { useExample } from '../Help/useExample';
 import { FloatingCard, PictureText } from './Illustration';
 import { ProjectCard } from './ProjectCard';
 

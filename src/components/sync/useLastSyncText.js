@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useFormatInstant } from '../../hooks/useFormatInstant';
 import { selectLastSyncAt } from '../../store/sync/syncSelectors';
-import { useFormatInstant } from './useFormatInstant';
 
 export function useLastSyncText() {
   const { t } = useTranslation();

@@ -5,13 +5,13 @@ import { useSelector } from 'react-redux';
 import { Divider } from '../../components/common/Divider';
 import { ListRow } from '../../components/common/ListRow';
 import { STATUS_APPEARANCE } from '../../components/sync/statusAppearance';
+import { useLastSyncText } from '../../components/sync/useLastSyncText';
 import { useProviderName } from '../../components/sync/useProviderName';
 import {
   selectBlockingProblem,
   selectHasSignedOutNotice,
   selectSyncStatus,
 } from '../../store/sync/syncSelectors';
-import { useLastSyncText } from './useLastSyncText';
 
 function useStatusSummary(status) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { toCalendarDate } from '../../domain/dates/calendarDate';
-import { useFormatter } from '../../hooks/useFormatter';
+import { toCalendarDate } from '../domain/dates/calendarDate';
+import { useFormatter } from './useFormatter';
 
 /** Returns a function that formats an ISO timestamp as "Today at 3:00 PM". */
 export function useFormatInstant() {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectToday } from '../../store/device/deviceSlice';
 import { selectSettings } from '../../store/settings/settingsSlice';
-import { parseExample } from './helpExamples';
+import { parseExample } from './parseExample';
 
 /** Returns `{ text, spans, drafts }` for an example, under the user's rounding. */
 export function useExample(name, mode) {

@@ -1,0 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
+export function BadgeRow({ children }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});
