@@ -1,21 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/common/Button';
 import { FormTextField } from '../../components/common/FormTextField';
-import { Notice } from '../../components/common/Notice';
-import { Screen } from '../../components/common/Screen';
-import { ScrollContent } from '../../components/common/ScrollContent';
 import { getClientFormValues } from '../../domain/projects/clientForm';
 import { mergeFormEdits } from '../../domain/projects/mergeFormEdits';
 import { validateClient } from '../../domain/records/validation';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { saveClientEdits } from '../../store/projects/clientThunks';
 import {
   selectClient,
   selectClients,
 } from '../../store/projects/projectSelectors';
+import { RecordFormScreen } from '../Projects/edit/RecordFormScreen';
 
 /** Edits `params.clientId`, or creates a client. */
 export function ClientEditScreen({ navigation, route }) {
@@ -37,71 +33,56 @@ export function ClientEditScreen({ navigation, route }) {
     return validateClient({ ...values, id: clientId }, clients);
   }
 
-  const { control, handleSubmit, setFocus, formState } = useValidatedForm({
+  const form = useValidatedForm({
     defaultValues: initialValues,
     validate: validateEdits,
   });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
-  const leaveScreen = useLeaveGuard(isDirty);
-
-  const submitForm = handleSubmit(editedValues => {
-    const savedId = dispatch(
-      saveClientEdits({ clientId, initialValues, editedValues }),
-    );
-    leaveScreen(() =>
-      isNew
-        ? navigation.replace('ClientDetail', { clientId: savedId })
-        : navigation.goBack(),
-    );
-  });
+  const { control, setFocus } = form;
 
   return (
-    <Screen
+    <RecordFormScreen
       title={t(isNew ? 'projects.clients.newTitle' : 'projects.clients.edit')}
-      onBack={() => navigation.goBack()}
-      footer={
-        <Button
-          title={t('common.save')}
-          isDisabled={isSubmitting || isSubmitSuccessful}
-          onPress={submitForm}
-        />
+      notice={!isNew && !client && t('projects.clients.deletedMessage')}
+      form={form}
+      onSave={editedValues =>
+        dispatch(saveClientEdits({ clientId, initialValues, editedValues }))
+      }
+      onSaved={savedId =>
+        isNew
+          ? navigation.replace('ClientDetail', { clientId: savedId })
+          : navigation.goBack()
       }
     >
-      <ScrollContent>
-        {!isNew && !client && (
-          <Notice message={t('projects.clients.deletedMessage')} />
-        )}
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('projects.clients.name')}
-          placeholder={t('projects.clients.namePlaceholder')}
-          autoFocus={isNew}
-          autoCapitalize="words"
-          autoCorrect={false}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('code')}
-        />
-        <FormTextField
-          control={control}
-          name="code"
-          label={t('projects.clients.code')}
-          placeholder={t('projects.form.optional')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('notes')}
-        />
-        <FormTextField
-          control={control}
-          name="notes"
-          label={t('projects.clients.notes')}
-          placeholder={t('projects.form.optional')}
-          multiline
-        />
-      </ScrollContent>
-    </Screen>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('projects.clients.name')}
+        placeholder={t('projects.clients.namePlaceholder')}
+        autoFocus={isNew}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('code')}
+      />
+      <FormTextField
+        control={control}
+        name="code"
+        label={t('projects.clients.code')}
+        placeholder={t('projects.form.optional')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('notes')}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t('projects.clients.notes')}
+        placeholder={t('projects.form.optional')}
+        multiline
+      />
+    </RecordFormScreen>
   );
 }

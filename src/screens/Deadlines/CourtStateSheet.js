@@ -66,6 +66,7 @@ function CourtStatePage({ onDone }) {
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
+            tone="neutral"
             title={t('deadlines.state.noMatch')}
             message={t('deadlines.state.noMatchMessage')}
           />

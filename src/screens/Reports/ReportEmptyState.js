@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import ListFilter from 'lucide-react-native/icons/list-filter';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
@@ -46,6 +48,7 @@ export function ReportEmptyState({ filter, onClearCriteria }) {
           <Button title={t('reports.filter.clear')} onPress={onClearCriteria} />
         ) : (
           <Button
+            icon={Plus}
             title={t('reports.empty.addEntry')}
             onPress={() => dispatch(reviewNewEntry({ date }))}
           />
@@ -53,6 +56,7 @@ export function ReportEmptyState({ filter, onClearCriteria }) {
         {reason === 'noEntries' && (
           <Button
             variant="tint"
+            icon={ClipboardPaste}
             title={t('reports.empty.import')}
             onPress={() => navigation.navigate('Import')}
           />

@@ -1,13 +1,13 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { CardRow } from '../../components/common/CardRow';
 import { EmptyState } from '../../components/common/EmptyState';
+import { ResultList } from '../../components/common/ResultList';
 import { SectionLabel } from '../../components/common/SectionLabel';
-import { VirtualList } from '../../components/common/VirtualList';
 import { EntryRow } from '../../components/entries/EntryRow';
 import { findMatchSpans } from '../../domain/reports/searchEntries';
 import { SPACING } from '../../theme/metrics';
@@ -38,6 +38,7 @@ function NoMatches({ query, onSearch }) {
     <Card>
       <EmptyState
         icon={SearchX}
+        tone="neutral"
         title={t('reports.search.noMatchesTitle', { query: query.trim() })}
         message={t('reports.search.noMatchesMessage')}
       >
@@ -57,21 +58,16 @@ export const SearchResults = memo(function SearchResults({
   onSearch,
 }) {
   const { translateCount } = useReportText();
-  const listRef = useRef(null);
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const rows = useMemo(() => entries.slice(0, rowCount), [entries, rowCount]);
 
-  useEffect(() => {
-    setRowCount(PAGE_SIZE);
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+  useEffect(() => setRowCount(PAGE_SIZE), [query]);
 
   return (
-    <VirtualList
-      ref={listRef}
+    <ResultList
       data={rows}
       onEndReached={() => setRowCount(rows.length + PAGE_SIZE)}
-      keyboardDismissMode="on-drag"
+      query={query}
       renderItem={({ item, index }) => (
         <CardRow isFirst={index === 0} isLast={index === entries.length - 1}>
           <MatchRow entry={item} terms={terms} />

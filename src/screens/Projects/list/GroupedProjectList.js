@@ -1,8 +1,8 @@
 import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ResultList } from '../../../components/common/ResultList';
 import { SectionLabel } from '../../../components/common/SectionLabel';
-import { VirtualList } from '../../../components/common/VirtualList';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { createProjectListItems } from './projectListItems';
 import { ProjectRow } from './ProjectRow';
@@ -58,7 +58,7 @@ export function GroupedProjectList({
   );
 
   return (
-    <VirtualList
+    <ResultList
       data={items}
       renderItem={renderItem}
       getItemType={getItemType}
