@@ -22,14 +22,14 @@ export function DeadlinesScreen({ navigation }) {
   const calculator = useCalculator();
   const { calculation } = calculator;
   const [editorName, setEditorName] = useState(null);
-  const [isSaving, setIsSaving] = useState(false);
+  const [calculationToSave, setCalculationToSave] = useState(null);
 
   const inputs = <InputRows calculator={calculator} onEdit={setEditorName} />;
   const result = calculation ? (
     <>
       <ResultCard
         resultAt={calculation.resultAt}
-        onSave={() => setIsSaving(true)}
+        onSave={() => setCalculationToSave(calculation)}
       />
       <CalculatorNotices
         calculation={calculation}
@@ -89,9 +89,8 @@ export function DeadlinesScreen({ navigation }) {
         onClose={() => setEditorName(null)}
       />
       <SaveDeadlineSheet
-        isOpen={isSaving}
-        onClose={() => setIsSaving(false)}
-        calculation={calculation}
+        calculation={calculationToSave}
+        onClose={() => setCalculationToSave(null)}
       />
     </Screen>
   );

@@ -7,24 +7,21 @@ import {
   setAmount,
   setTriggerDate,
 } from '../../../test/calculatorActions';
-import { HARBOR_RECORDS, LEASE_DISPUTE } from '../../../test/harborPractice';
+import { HARBOR_RECORDS } from '../../../test/harborPractice';
+import { getLease } from '../../../test/projectScreens';
 import {
+  advanceTime,
   openTab,
   pickDate,
   press,
   restartApp,
   typeText,
 } from '../../../test/renderApp';
-import { selectProject } from '../../store/projects/projectSelectors';
 
 async function saveToLeaseDispute() {
   await press('Save as project');
   await press(/^Existing project/);
   await press(/Lease Dispute/, 'radio');
-}
-
-function getLeaseDispute(store) {
-  return selectProject(store.getState(), LEASE_DISPUTE.id);
 }
 
 test.each(['', '0', '1000', '1.5', '1e2'])(
@@ -114,7 +111,7 @@ test('a preset names the saved deadline', async () => {
   const { store } = await openCalculator({ records: HARBOR_RECORDS });
   await choosePreset(/^Answer complaint/);
   await saveToLeaseDispute();
-  expect(getLeaseDispute(store).deadlines).toMatchObject([
+  expect(getLease(store).deadlines).toMatchObject([
     { title: 'Answer complaint', dueAt: '2027-02-03' },
   ]);
 });
@@ -147,7 +144,7 @@ test('a later deadline does not replace the due date of a project', async () => 
   await saveToLeaseDispute();
   await setAmount('60');
   await saveToLeaseDispute();
-  const { dueDate, deadlines } = getLeaseDispute(store);
+  const { dueDate, deadlines } = getLease(store);
   expect(dueDate).toBe('2027-01-27');
   expect(deadlines).toHaveLength(2);
 });
@@ -157,6 +154,33 @@ test('a deadline name that is too long cannot be saved', async () => {
   await press('Save as project');
   await typeText('Deadline name', 'x'.repeat(121));
   expect(screen.getByRole('button', { name: /^New project/ })).toBeDisabled();
+});
+
+describe('at midnight', () => {
+  const LAST_MINUTE = { records: HARBOR_RECORDS, now: '2027-01-13T23:59:00' };
+  const TWO_MINUTES_MS = 120000;
+
+  test('an unedited calculator moves to the new day', async () => {
+    await openCalculator(LAST_MINUTE);
+    await advanceTime(TWO_MINUTES_MS);
+    expectDeadline('Thu, Jan 28, 2027');
+  });
+
+  test('an edited calculation keeps its trigger date', async () => {
+    await openCalculator(LAST_MINUTE);
+    await setAmount('21');
+    await advanceTime(TWO_MINUTES_MS);
+    expectDeadline('Wed, Feb 3, 2027');
+  });
+
+  test('the deadline that is being saved does not change', async () => {
+    const { store } = await openCalculator(LAST_MINUTE);
+    await press('Save as project');
+    await press(/^Existing project/);
+    await advanceTime(TWO_MINUTES_MS);
+    await press(/Lease Dispute/, 'radio');
+    expect(getLease(store).dueDate).toBe('2027-01-27');
+  });
 });
 
 describe('a saved calculation', () => {
@@ -196,7 +220,7 @@ describe('a saved calculation', () => {
     const { store } = await openSavedCalculation();
     await press('Delete calculation');
     expect(screen.getByText('No saved calculations.')).toBeOnTheScreen();
-    expect(getLeaseDispute(store).dueDate).toBe('2027-02-01');
+    expect(getLease(store).dueDate).toBe('2027-02-01');
   });
 
   test('says that it was deleted when another screen deleted it', async () => {

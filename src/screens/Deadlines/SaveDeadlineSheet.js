@@ -59,8 +59,8 @@ function TitlePage({ resultAt, title, onChangeTitle, onChoosePage }) {
   );
 }
 
-/** Names the deadline, then adds it to a new or an existing project. */
-export function SaveDeadlineSheet({ isOpen, onClose, calculation }) {
+/** Names the deadline, then adds it to a new or an existing project. It is open while calculation is not null. */
+export function SaveDeadlineSheet({ calculation, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -68,6 +68,7 @@ export function SaveDeadlineSheet({ isOpen, onClose, calculation }) {
   const { haptics } = useServices();
   const [page, setPage] = useState(TITLE_PAGE);
   const [typedTitle, setTypedTitle] = useState(null);
+  const isOpen = calculation !== null;
 
   function closeSheet() {
     setPage(TITLE_PAGE);

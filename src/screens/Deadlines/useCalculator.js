@@ -11,7 +11,7 @@ import { describePreset } from './calculationText';
 import { describeSteps } from './stepText';
 
 const INITIAL_FIELDS = {
-  // Null follows the current date.
+  // Null follows the current date until the first edit, so that midnight never moves a chosen deadline.
   triggerDate: null,
   triggerTime: '09:00',
   amountText: '14',
@@ -58,7 +58,11 @@ export function useCalculator() {
     : createCalculation(input, fields.preset, formatter);
 
   function changeFields(changes) {
-    setFields(previous => ({ ...previous, ...changes }));
+    setFields(previous => ({
+      ...previous,
+      triggerDate: previous.triggerDate ?? today,
+      ...changes,
+    }));
   }
 
   function applyPreset(preset) {
