@@ -41,6 +41,14 @@ const NAME_LISTS = {
   expansion: `expansion, expands to`,
 };
 
+/** These are read only from a table that has no duration column. */
+const TIME_RANGE_NAME_LISTS = {
+  startTime: `start time, time started, time in, start, started, begin, from`,
+  endTime: `end time, stop time, finish time, time ended, time out, end, ended,
+    stop, finish, finished, to, until`,
+  endDate: `end date, stop date`,
+};
+
 /** For a field that no name above matched: a word that its header may contain. */
 export const COLUMN_KEYWORDS = {
   date: /\bdate\b/,
@@ -64,6 +72,9 @@ export function getColumnKey(name) {
     .replace(/[^a-z0-9]/g, '');
 }
 
-export const COLUMN_KEYS = mapValues(NAME_LISTS, nameList =>
-  nameList.split(',').map(getColumnKey),
-);
+function splitNameList(nameList) {
+  return nameList.split(',').map(getColumnKey);
+}
+
+export const COLUMN_KEYS = mapValues(NAME_LISTS, splitNameList);
+export const TIME_RANGE_KEYS = mapValues(TIME_RANGE_NAME_LISTS, splitNameList);

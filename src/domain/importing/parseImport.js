@@ -1,7 +1,7 @@
 import memoize from 'lodash-es/memoize';
 import uniq from 'lodash-es/uniq';
 import { chooseDateOrder, readDateText } from './dateText';
-import { checkImportSize } from './importLimits';
+import { checkImportSize } from './importSize';
 import { readFields } from './readFields';
 import { readRecord } from './readRecord';
 import { resolveRows } from './resolveRows';

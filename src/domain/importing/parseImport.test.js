@@ -220,6 +220,13 @@ describe('limits', () => {
     );
   });
 
+  test('accepts 5,000 rows below a header', () => {
+    const rows = Array(5000).fill('2027-01-05,Lease Dispute,1');
+    expect(previewImport(['Date,Project,Hours', ...rows]).rows).toHaveLength(
+      5000,
+    );
+  });
+
   test('refuses 5,001 lines with their count', () => {
     expect(previewImport(Array(5001).fill(CALL))).toMatchObject({
       rows: [],

@@ -2,10 +2,12 @@
  * Converts a row's fields to a record whose client and project are still
  * names. Each reader returns `{ record }` or `{ error: { code, ...parameters } }`.
  */
+import { countDaysBetween } from '../dates/calendarDate';
 import { parseDurationText } from '../entries/durationText';
 import { collapseWhitespace } from '../text/normalizeText';
 import { readBillable } from './billableText';
 import { IMPORT_LIMITS } from './importLimits';
+import { countMinutesBetween } from './timeRangeText';
 
 const EXPENSE_PATTERN = /^(?:expense|(?:hard|soft) ?cost|disbursement)/i;
 const PLAIN_NUMBER_PATTERN = /^\d+(?:[.,]\d+)?$/;
@@ -51,6 +53,30 @@ function getDurationText({ hours = '', otherHours = '', minutes, seconds }) {
   return /^\d+$/.test(seconds) ? `${seconds / 60}m` : (seconds ?? '');
 }
 
+function readDuration(fields) {
+  const text = getDurationText(fields);
+  if (!text) {
+    return createError('missingHours');
+  }
+  const minutes = parseDurationText(text);
+  return minutes === null
+    ? createError('unreadableHours', { text })
+    : { minutes };
+}
+
+/** The end's date is in its own column or in its time's cell, or else it is startDate. */
+function readTimeRange({ startTime, endTime, endDate }, startDate, context) {
+  const end = chooseDate(endDate || endTime, context);
+  if (endDate && end.error) {
+    return end;
+  }
+  const dayCount = countDaysBetween(startDate, end.date ?? startDate);
+  const minutes = countMinutesBetween(startTime, endTime, dayCount);
+  return minutes === null
+    ? createError('unreadableTimes', { text: `${startTime} – ${endTime}` })
+    : { minutes };
+}
+
 function readEntry(fields, context) {
   if (EXPENSE_PATTERN.test(fields.activityType ?? '')) {
     return createError('expense');
@@ -62,12 +88,12 @@ function readEntry(fields, context) {
   if (error) {
     return { error };
   }
-  const durationText = getDurationText(fields);
-  const minutes = parseDurationText(durationText);
-  if (minutes === null) {
-    return durationText
-      ? createError('unreadableHours', { text: durationText })
-      : createError('missingHours');
+  const duration =
+    'endTime' in fields
+      ? readTimeRange(fields, date, context)
+      : readDuration(fields);
+  if (duration.error) {
+    return duration;
   }
   const billable = readBillable(fields);
   if (billable === undefined) {
@@ -87,7 +113,7 @@ function readEntry(fields, context) {
     projectName,
     matterNumber: fields.matterNumber || null,
     date,
-    durationMin: Math.round(minutes),
+    durationMin: Math.round(duration.minutes),
     billable,
     narrative: fields.narrative ?? '',
   };

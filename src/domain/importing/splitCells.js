@@ -3,13 +3,13 @@ import memoize from 'lodash-es/memoize';
 import Papa from 'papaparse';
 import { IMPORT_LIMITS } from './importLimits';
 
-export const DELIMITERS = ['\t', ',', ';'];
+export const DELIMITERS = ['\t', ',', ';', '|'];
 
 const QUOTE_PATTERN = /["“]/;
 
 // Papa Parse recognizes only a straight quote that is the first character of a cell.
 const getIrregularQuotePattern = memoize(
-  delimiter => new RegExp(String.raw`(?:^|${delimiter})(?:\s+"|\s*“)`),
+  delimiter => new RegExp(String.raw`(?:^|[${delimiter}])(?:\s+"|\s*“)`),
 );
 
 /** Matches a separator and the cell after it, as a quoted cell or else as plain text. */

@@ -13,8 +13,8 @@ import { findTypedLayout } from './typedLayouts';
 
 const INVISIBLE_PATTERN = /[\0\ufeff\u200b]/g;
 const CARRIAGE_RETURN_PATTERN = /\r\n?/g;
-// An empty row, the code fence of a chat message, or Excel's delimiter hint.
-const BLANK_LINE_PATTERN = /^(?:[\s,;"]*|```\w*\s*|sep=.)$/;
+// An empty row, a Markdown table's rule or code fence, or Excel's delimiter hint.
+const BLANK_LINE_PATTERN = /^(?:[\s,;"]*|\|[\s|:-]*|```\w*\s*|sep=.)$/;
 const TYPE_HEADER_PATTERN = /^[\s,;"]*(?:row |record )?type"? *[\t,;]/i;
 const TOTAL_PATTERN =
   /^\s*(?:(?:\S+ ){0,3}(?:sub-?)?totals?(?: (?:for|hours|time|billable)\b.*)?|sum):?\s*$/i;
@@ -37,7 +37,7 @@ function isEntryLine(line, { columns, delimiter }) {
   const durationIndex = columns.hours ?? columns.minutes ?? columns.seconds;
   return (
     isDateText(cells[columns.date]?.trim() ?? '') &&
-    isDurationText(cells[durationIndex] ?? '')
+    ('endTime' in columns || isDurationText(cells[durationIndex] ?? ''))
   );
 }
 
@@ -94,6 +94,12 @@ function readHeader(lines, index) {
     });
     return { layout, lineCount: headerLines.length };
   }).find(header => header.layout);
+}
+
+export function isHeaderLine(line) {
+  return (
+    line.length <= IMPORT_LIMITS.rowLength && Boolean(readHeader([line], 0))
+  );
 }
 
 /** `word,dt,Date, time` and `project,Company,Merger` use column names, but are records. */

@@ -7,6 +7,7 @@ import {
   COLUMN_KEYWORDS,
   getColumnKey,
   OTHER_MEANING_PATTERN,
+  TIME_RANGE_KEYS,
 } from './columnNames';
 import { isDateText } from './dateText';
 import { dropBlankTail, isBlank } from './splitCells';
@@ -19,7 +20,8 @@ const MIN_PARTIAL_COLUMN_COUNT = 3;
 
 // These may be the time of day, a running total, or only a part of the hours.
 const LAST_RESORT_HOURS_PATTERN = /^time$|^total|^bill|billed$/;
-const DURATION_FIELDS = ['hours', 'minutes', 'seconds'];
+const DURATION_FIELDS = ['hours', 'minutes', 'seconds', 'endTime'];
+const BREAK_PATTERN = /break|lunch|pause/;
 
 function getHeaderKey(cell) {
   const key = getColumnKey(cell.replace(REMARK_PATTERN, ''));
@@ -34,10 +36,10 @@ function getHeaderKey(cell) {
 }
 
 /** Gives each field the unused column with its best name. */
-function assignColumns(keys) {
+function assignColumns(keys, keysByField) {
   const unusedKeys = [...keys];
   const columns = {};
-  for (const [field, fieldKeys] of Object.entries(COLUMN_KEYS)) {
+  for (const [field, fieldKeys] of Object.entries(keysByField)) {
     const key = fieldKeys.find(fieldKey => unusedKeys.includes(fieldKey));
     if (key) {
       columns[field] = unusedKeys.indexOf(key);
@@ -86,6 +88,17 @@ function refineDurationColumns(columns, keys) {
     hasBetterColumn && LAST_RESORT_HOURS_PATTERN.test(keys[columns.hours]);
   const hours = isHoursUnreliable ? -1 : columns.hours;
   return pickBy({ ...columns, hours, otherHours }, index => index >= 0);
+}
+
+/** Start and end times stand in for a duration, unless a break would have to be deducted. */
+function addTimeRangeColumns(columns, keys) {
+  const rangeColumns = assignColumns(keys, TIME_RANGE_KEYS);
+  const usesRange =
+    'startTime' in rangeColumns &&
+    'endTime' in rangeColumns &&
+    !hasAnyColumn(columns, DURATION_FIELDS) &&
+    !keys.some(key => BREAK_PATTERN.test(key));
+  return usesRange ? { ...columns, ...rangeColumns } : columns;
 }
 
 function findMissingEntryColumn(columns) {
@@ -139,8 +152,12 @@ export function findTableLayout(cells, delimiter, header) {
   if (keys.filter(key => KNOWN_KEYS.has(key)).length < 2) {
     return null;
   }
-  const foundColumns = addKeywordColumns(assignColumns(keys), names, keys);
-  const columns = refineDurationColumns(foundColumns, keys);
+  const namedColumns = assignColumns(keys, COLUMN_KEYS);
+  const foundColumns = addKeywordColumns(namedColumns, names, keys);
+  const columns = addTimeRangeColumns(
+    refineDurationColumns(foundColumns, keys),
+    keys,
+  );
   const type = findTableType(columns, cells);
   if (!type || cells.some(cell => isDateText(cell.trim()))) {
     return null;

@@ -194,6 +194,7 @@ test.each([
   ['date', 'Client,Project,Hours'],
   ['hours', 'Date,Project,Notes'],
   ['hours', 'Date,Project,Notes,Billable hours,Non-billable hours'],
+  ['hours', 'Date,Project,Notes,Start,End,Break'],
   ['project', 'Date,Hours,Notes'],
 ])('names the missing %s column of %j', (column, header) => {
   expect(previewImport([header, 'a,b,c']).rows).toMatchObject([
@@ -212,4 +213,45 @@ test('rejects unquoted commas that are not in the last column', () => {
 test('lists the columns that it does not import', () => {
   const lines = [`${HEADER},Rate`, `${CALL},300`];
   expect(previewImport(lines).ignoredColumns).toEqual(['Rate']);
+});
+
+test('reads a Markdown table', () => {
+  const lines = [
+    '| Date | Project | Hours | Notes |',
+    '| --- | --- | --: | --- |',
+    '| 2027-01-05 | Lease Dispute | 1.5 | Call |',
+  ];
+  expect(listRecords(lines)).toMatchObject([CALL_RECORD]);
+});
+
+describe('start and end times', () => {
+  test.each([
+    ['Date,Start,End', '2027-01-05,11:00 AM,12:30 PM'],
+    ['Date,From,To', '2027-01-05,12am,1:30 a.m.'],
+    ['Date,Time in,Time out', '2027-01-05,13:00:10,14:30:20'],
+    ['Start,End', '2027-01-05 23:00,2027-01-06T00:30:00'],
+    [
+      'Start date,Start time,End date,End time',
+      '1/5/2027,11:00 PM,1/6/2027,12:30 AM',
+    ],
+  ])('give the duration under %j', (header, cells) => {
+    const lines = [`${header},Project,Notes`, `${cells},Lease Dispute,Call`];
+    expect(listRecords(lines)).toMatchObject([CALL_RECORD]);
+  });
+
+  test.each([
+    '11:00,1:00',
+    '1:00,2:00 PM',
+    '9:00,',
+    '9,10',
+    '13:00 PM,2:00 PM',
+  ])('are not guessed from %j', times => {
+    const lines = ['Date,Project,Start,End', `2027-01-05,Merger,${times}`];
+    expect(listOutcomes(lines)).toEqual(['unreadableTimes']);
+  });
+
+  test('give way to a duration column', () => {
+    const lines = [`Start,End,${HEADER}`, `9:00,17:00,${CALL}`];
+    expect(listRecords(lines)).toMatchObject([CALL_RECORD]);
+  });
 });
