@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../../domain/async/taskQueue';
 import { planNotifications } from '../../domain/notifications/planNotifications';
 import { selectTimers } from '../entries/entrySelectors';
 import { selectStorageStatus } from '../persistence/storageSlice';
@@ -5,7 +6,7 @@ import { selectLocale } from '../settings/settingsSlice';
 import { selectRemindedProjects } from './notificationSelectors';
 import { addReminderText, addTimerText } from './notificationText';
 
-const lastUpdateByService = new WeakMap();
+const queueByService = new WeakMap();
 
 async function createPlan(getState, notifications) {
   const existingIds = await notifications.listIds();
@@ -60,11 +61,10 @@ async function applyState(getState, services, canPrompt) {
  */
 export function updateNotifications({ canPrompt }) {
   return (dispatch, getState, services) => {
-    const runUpdate = () => applyState(getState, services, canPrompt);
-    const lastUpdate =
-      lastUpdateByService.get(services.notifications) ?? Promise.resolve();
-    const update = lastUpdate.then(runUpdate, runUpdate);
-    lastUpdateByService.set(services.notifications, update);
-    return update;
+    if (!queueByService.has(services.notifications)) {
+      queueByService.set(services.notifications, createTaskQueue());
+    }
+    const enqueueTask = queueByService.get(services.notifications);
+    return enqueueTask(() => applyState(getState, services, canPrompt));
   };
 }
