@@ -2,9 +2,9 @@ import { applyChanges } from '../src/domain/records/applyChanges';
 import { RECORD_DEFAULTS } from '../src/domain/records/recordDefaults';
 import {
   EMPTY_RECORD_SET,
+  listEntries,
   upsertRecords,
 } from '../src/domain/records/recordSet';
-import { toRecordLists } from '../src/domain/sync/recordLists';
 import { createEntry, HARBOR, LEASE_DISPUTE } from './harborPractice';
 
 export const START_MS = Date.UTC(2027, 0, 13, 15);
@@ -42,6 +42,15 @@ export function createRecordSet(recordLists = {}) {
     projects: [createRecord('projects')],
   });
   return upsertRecords(harborSet, recordLists);
+}
+
+export function toRecordLists(recordSet) {
+  return {
+    clients: Object.values(recordSet.clients),
+    projects: Object.values(recordSet.projects),
+    entries: listEntries(recordSet.entries),
+    triggerWords: Object.values(recordSet.triggerWords),
+  };
 }
 
 /** Returns the same as createRecordSet, as a file would deliver it. */

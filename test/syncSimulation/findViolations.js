@@ -15,16 +15,17 @@ import {
 import { selectCustomTriggerWords } from '../../src/store/triggerWords/triggerWordSelectors';
 import { LABEL_FIELDS } from './recordActions';
 
-/** Whether every device shows Synced and holds exactly the content of its cloud file. */
-export function hasConverged(devices) {
-  return devices.every(({ store, account }) => {
-    const state = store.getState();
-    const json = serializeCloudFile(state.records, selectDatasetId(state));
-    return (
-      selectSyncStatus(state) === 'synced' &&
-      isEqual(account.getFiles(), [json])
-    );
-  });
+async function holdsCloudFile({ store, account }) {
+  const state = store.getState();
+  const json = await serializeCloudFile(state.records, selectDatasetId(state));
+  return (
+    selectSyncStatus(state) === 'synced' && isEqual(account.getFiles(), [json])
+  );
+}
+
+/** Resolves whether every device shows Synced and holds exactly the content of its cloud file. */
+export async function hasConverged(devices) {
+  return (await Promise.all(devices.map(holdsCloudFile))).every(Boolean);
 }
 
 /** The final record must be the edit itself, a later edit or a concurrent one. */
@@ -81,9 +82,9 @@ function hasRepeatedEntry({ records }) {
   return uniqBy(entries, 'id').length < entries.length;
 }
 
-/** Returns the names of the guarantees that the final state breaks. */
-export function findViolations({ devices, history }) {
-  if (!hasConverged(devices)) {
+/** Resolves the names of the guarantees that the final state breaks. */
+export async function findViolations({ devices, history }) {
+  if (!(await hasConverged(devices))) {
     return ['divergence'];
   }
   const state = devices[0].store.getState();

@@ -116,7 +116,7 @@ async function settleDevices(world) {
       await runAction(deviceActions.foregroundApp, device, world);
       await world.advanceTime(SETTLING_DELAY_MS);
     }
-    if (hasConverged(world.devices)) {
+    if (await hasConverged(world.devices)) {
       return;
     }
   }
@@ -133,5 +133,5 @@ export async function runSchedule(seed) {
   }
   await settleDevices(world);
   jest.clearAllTimers();
-  return [...world.violations, ...findViolations(world)];
+  return [...world.violations, ...(await findViolations(world))];
 }

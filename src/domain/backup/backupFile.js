@@ -2,8 +2,6 @@
  * A backup is `{ format, version, createdAt, clients, projects, entries,
  * triggerWords, calculations, drafts, settings }`, tombstones included.
  */
-import attempt from 'lodash-es/attempt';
-import isPlainObject from 'lodash-es/isPlainObject';
 import pick from 'lodash-es/pick';
 import { isValidCalculation } from '../deadlines/calculation';
 import { COURT_STATES } from '../deadlines/holidays';
@@ -21,7 +19,8 @@ import {
   isString,
   isTimestamp,
 } from '../sync/fieldValidators';
-import { COLLECTION_NAMES, toRecordLists } from '../sync/recordLists';
+import { parseRecordFile, serializeRecordFile } from '../sync/recordFile';
+import { COLLECTION_NAMES } from '../sync/recordLists';
 import { areValidRecordLists } from '../sync/validateRecordLists';
 
 export const MAX_BACKUP_MEGABYTES = 100;
@@ -84,27 +83,27 @@ export function serializeBackup(
   { records, calculations, drafts, settings },
   nowMs,
 ) {
-  return JSON.stringify({
+  const fields = {
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     createdAt: new Date(nowMs).toISOString(),
-    ...toRecordLists(records),
     calculations: Object.values(calculations),
     // A restored draft of an existing entry could overwrite later edits.
     drafts: Object.values(drafts)
       .filter(draft => draft.mode === 'create')
       .map(pickDraftFields),
     settings: pick(settings, SETTING_NAMES),
-  });
+  };
+  return serializeRecordFile(fields, records);
 }
 
 /**
- * @returns `{ backup: { createdAt, recordLists, calculations, drafts, settings } }`,
- *   or `{ errorCode }` with `foreign`, `damaged` or `newerVersion`.
+ * @returns A promise of `{ backup: { createdAt, recordLists, calculations, drafts,
+ *   settings } }`, or of `{ errorCode }` with `foreign`, `damaged` or `newerVersion`.
  */
-export function parseBackup(text) {
-  const content = attempt(JSON.parse, text);
-  if (!isPlainObject(content) || content.format !== BACKUP_FORMAT) {
+export async function parseBackup(text) {
+  const content = await parseRecordFile(text);
+  if (content?.format !== BACKUP_FORMAT) {
     const isTruncated = BACKUP_PREFIX_PATTERN.test(text);
     return { errorCode: isTruncated ? 'damaged' : 'foreign' };
   }
@@ -114,7 +113,7 @@ export function parseBackup(text) {
   if (
     content.version !== BACKUP_VERSION ||
     !hasValidDeviceData(content) ||
-    !areValidRecordLists(content)
+    !(await areValidRecordLists(content))
   ) {
     return { errorCode: 'damaged' };
   }

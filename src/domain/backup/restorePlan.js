@@ -1,6 +1,7 @@
 import countBy from 'lodash-es/countBy';
 import mapValues from 'lodash-es/mapValues';
 import { applyChanges } from '../records/applyChanges';
+import { listEntries } from '../records/recordSet';
 import { findChanges, mergeRecords } from '../sync/mergeRecords';
 import { createVersionFinder } from '../sync/recordLists';
 import { getNameKey } from '../text/normalizeText';
@@ -27,10 +28,20 @@ function createNameCheck(recordSet, collectionName) {
  * deleted after a merge, each with its latest known content and updatedAt. It
  * omits timers, which never restart, and names that are in use again.
  */
-export function findDeletedSinceBackup(recordSet, recordLists) {
-  const mergedSet = mergeRecords(recordSet, recordLists);
+function findDeletedSinceBackup(recordSet, recordLists) {
+  // A merge deletes no entry that is live on both sides, so most need no merge.
+  const deletedEntryIds = new Set(
+    listEntries(recordSet.entries)
+      .filter(entry => entry.deleted)
+      .map(entry => entry.id),
+  );
+  const candidateLists = {
+    ...recordLists,
+    entries: recordLists.entries.filter(entry => deletedEntryIds.has(entry.id)),
+  };
+  const mergedSet = mergeRecords(recordSet, candidateLists);
   const findVersion = createVersionFinder(mergedSet);
-  return mapValues(recordLists, (records, collectionName) => {
+  return mapValues(candidateLists, (records, collectionName) => {
     const isNameInUse = createNameCheck(mergedSet, collectionName);
     return records
       .filter(

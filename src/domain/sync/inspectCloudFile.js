@@ -7,18 +7,20 @@ import { SYNC_PROBLEMS } from './syncProblems';
  * @param options.recordSet The local records.
  * @param options.datasetId The dataset that this device synced with, or null.
  * @param options.canReplaceInvalidFile True once the user has agreed to that.
- * @returns `{ problem }`, or `{ copies }`: the valid parsed copies, the file
- *   before its duplicates.
+ * @returns A promise of `{ problem }`, or of `{ copies }`: the valid parsed
+ *   copies, the file before its duplicates.
  */
-export function inspectCloudFile(
+export async function inspectCloudFile(
   file,
   { recordSet, datasetId, canReplaceInvalidFile },
 ) {
   if (file === null) {
     return datasetId ? { problem: SYNC_PROBLEMS.fileMissing } : { copies: [] };
   }
-  const parsedCopies = [file.json, ...file.duplicates].map(json =>
-    parseCloudFile(json, recordSet),
+  const parsedCopies = await Promise.all(
+    [file.json, ...file.duplicates].map(json =>
+      parseCloudFile(json, recordSet),
+    ),
   );
   if (parsedCopies.some(copy => copy.status === 'newerVersion')) {
     return { problem: SYNC_PROBLEMS.newerVersion };

@@ -5,15 +5,6 @@ import { EMPTY_RECORD_SET, listEntries } from '../records/recordSet';
 
 export const COLLECTION_NAMES = Object.keys(EMPTY_RECORD_SET);
 
-export function toRecordLists(recordSet) {
-  return {
-    clients: Object.values(recordSet.clients),
-    projects: Object.values(recordSet.projects),
-    entries: listEntries(recordSet.entries),
-    triggerWords: Object.values(recordSet.triggerWords),
-  };
-}
-
 function indexEntries(entriesByMonth) {
   const entriesById = new Map();
   listEntries(entriesByMonth).forEach(entry =>

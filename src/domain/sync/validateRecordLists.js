@@ -2,6 +2,7 @@
  * Checks the structure of records that come from a file: the types and
  * references that the app relies on, not the length limits of its forms.
  */
+import { mapInSlices } from '../async/mapInSlices';
 import {
   hasFields,
   isBoolean,
@@ -99,32 +100,42 @@ function hasValidTimerFields({ state, elapsedMs, timerStartedAt }) {
   );
 }
 
-function collectIds(records) {
-  return new Set(records.map(record => record.id));
-}
-
-function isValidCollection(records, collectionName) {
-  return (
-    Array.isArray(records) &&
-    records.every(createRecordValidator(collectionName)) &&
-    collectIds(records).size === records.length
-  );
-}
-
-export function areValidRecordLists(recordLists) {
-  if (
-    !COLLECTION_NAMES.every(name => isValidCollection(recordLists[name], name))
-  ) {
-    return false;
+function hasValidDependencies(collectionName, record, idsByCollection) {
+  if (collectionName === 'projects') {
+    return idsByCollection.clients.has(record.clientId);
   }
-  const clientIds = collectIds(recordLists.clients);
-  const projectIds = collectIds(recordLists.projects);
-  return (
-    recordLists.projects.every(project => clientIds.has(project.clientId)) &&
-    recordLists.entries.every(
-      entry =>
-        entry.deleted ||
-        (projectIds.has(entry.projectId) && hasValidTimerFields(entry)),
-    )
-  );
+  if (collectionName === 'entries' && !record.deleted) {
+    return (
+      idsByCollection.projects.has(record.projectId) &&
+      hasValidTimerFields(record)
+    );
+  }
+  return true;
+}
+
+/** Resolves true when every record is valid, has a unique id and finds its parent. */
+export async function areValidRecordLists(recordLists) {
+  const idsByCollection = {};
+  // COLLECTION_NAMES lists a parent before its children.
+  for (const collectionName of COLLECTION_NAMES) {
+    const records = recordLists[collectionName];
+    if (!Array.isArray(records)) {
+      return false;
+    }
+    const isValidRecord = createRecordValidator(collectionName);
+    const validIds = new Set();
+    await mapInSlices(records, record => {
+      if (
+        isValidRecord(record) &&
+        hasValidDependencies(collectionName, record, idsByCollection)
+      ) {
+        validIds.add(record.id);
+      }
+    });
+    if (validIds.size < records.length) {
+      return false;
+    }
+    idsByCollection[collectionName] = validIds;
+  }
+  return true;
 }

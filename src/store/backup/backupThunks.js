@@ -25,12 +25,12 @@ function listAbsentItems(items, itemsById) {
 
 /** Opens the share sheet with a backup file. Rejects when the file cannot be written. */
 export function shareBackup() {
-  return (dispatch, getState, { files }) => {
+  return async (dispatch, getState, { files }) => {
     const nowMs = Date.now();
     return files.shareFile({
       fileName: `hoursay-backup-${toCalendarDate(nowMs)}.json`,
       mimeType: 'application/json',
-      content: serializeBackup(getState(), nowMs),
+      content: await serializeBackup(getState(), nowMs),
     });
   };
 }
@@ -72,7 +72,7 @@ export function pickBackup() {
     if (text === null) {
       return null;
     }
-    const { backup, errorCode } = parseBackup(text);
+    const { backup, errorCode } = await parseBackup(text);
     return errorCode
       ? { errorCode }
       : { backup, preview: createPreview(getState(), backup) };

@@ -13,10 +13,11 @@ import { cloudFileMerged, syncConfirmed } from './syncSlice';
 // Another device that keeps writing must not hold this one in a loop.
 const MAX_ROUND_COUNT = 3;
 
-function createSnapshot(state) {
+async function createSnapshot(state) {
   const { records } = state;
   const datasetId = selectDatasetId(state) ?? createId();
-  return { records, datasetId, json: serializeCloudFile(records, datasetId) };
+  const json = await serializeCloudFile(records, datasetId);
+  return { records, datasetId, json };
 }
 
 function matchesSnapshot(file, snapshot) {
@@ -41,10 +42,10 @@ function confirmSnapshot({ records, datasetId }, etag) {
   };
 }
 
-/** Merges file into the records. Returns the problem that forbids it, or null. */
+/** Merges file into the records. Resolves the problem that forbids it, or null. */
 function mergeCloudFile(file, canReplaceInvalidFile) {
-  return (dispatch, getState) => {
-    const { problem, copies } = inspectCloudFile(file, {
+  return async (dispatch, getState) => {
+    const { problem, copies } = await inspectCloudFile(file, {
       recordSet: getState().records,
       datasetId: selectDatasetId(getState()),
       canReplaceInvalidFile,
@@ -77,11 +78,13 @@ function reconcileFile(cloudStore, firstFile, canReplaceInvalidFile) {
   return async (dispatch, getState) => {
     let file = firstFile;
     for (let round = 0; round < MAX_ROUND_COUNT; round++) {
-      const problem = dispatch(mergeCloudFile(file, canReplaceInvalidFile));
+      const problem = await dispatch(
+        mergeCloudFile(file, canReplaceInvalidFile),
+      );
       if (problem) {
         return problem;
       }
-      const snapshot = createSnapshot(getState());
+      const snapshot = await createSnapshot(getState());
       if (!matchesSnapshot(file, snapshot)) {
         const etag = file?.etag ?? null;
         file = await uploadAndReadBack(cloudStore, snapshot, etag);
@@ -113,7 +116,7 @@ export function exchangeCloudFile(cloudStore, { canReplaceInvalidFile }) {
       dispatch(confirmRecords(getState().records));
       return null;
     }
-    const snapshot = createSnapshot(getState());
+    const snapshot = await createSnapshot(getState());
     const file = await uploadAndReadBack(cloudStore, snapshot, etag);
     if (!matchesSnapshot(file, snapshot)) {
       return reconcile(file);

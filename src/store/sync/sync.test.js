@@ -6,6 +6,7 @@ import { createEntry, HARBOR_RECORDS } from '../../../test/harborPractice';
 import { launchStore } from '../../../test/launchStore';
 import { createMemoryStorage } from '../../../test/memoryStorage';
 import { MS_PER_DAY } from '../../../test/syncRecords';
+import * as cloudFile from '../../domain/sync/cloudFile';
 import { appBackgrounded, appForegrounded } from '../device/deviceSlice';
 import { selectEntry } from '../entries/entrySelectors';
 import { eraseStorage } from '../persistence/storageThunks';
@@ -335,6 +336,19 @@ describe('changing the mode', () => {
     device.dispatch(startSync('icloud'));
     await advanceTime(2 * SLOW_REQUEST_MS);
     expect(device.select(selectSyncStatus)).toBe('synced');
+  });
+
+  test('sends no upload when sync is turned off while the file is serialized', async () => {
+    const device = await launchSyncedDevice();
+    device.saveEntry({ id: 'unsent' });
+    jest
+      .spyOn(cloudFile, 'serializeCloudFile')
+      .mockImplementationOnce(async () => {
+        device.dispatch(stopSync());
+        return '{}';
+      });
+    await device.dispatch(syncNow());
+    expect(device.cloudStore.write).not.toHaveBeenCalled();
   });
 
   test('a wipe during a download uploads nothing and stays empty', async () => {

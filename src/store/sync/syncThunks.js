@@ -40,18 +40,20 @@ function waitForSync() {
     });
 }
 
-/** Wraps cloudStore so that a sync which is turned off ends with its current request. */
+/** Wraps cloudStore so that a sync which is turned off ends with its current request, and sends no other. */
 function guardRequests(cloudStore, isCancelled) {
   function throwIfCancelled() {
     if (isCancelled()) {
-      throw new Error('Sync was turned off during a request');
+      throw new Error('Sync was turned off while it was in flight');
     }
   }
   return mapValues(
     pick(cloudStore, ['read', 'readEtag', 'write']),
     request =>
-      (...parameters) =>
-        request(...parameters).finally(throwIfCancelled),
+      (...parameters) => {
+        throwIfCancelled();
+        return request(...parameters).finally(throwIfCancelled);
+      },
   );
 }
 
