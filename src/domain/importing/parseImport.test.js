@@ -213,6 +213,15 @@ describe('duplicates', () => {
   );
 });
 
+test.each([
+  ['1,1,No, not today', { durationMin: 60, narrative: 'No, not today' }],
+  ['1,1,no,Call', { durationMin: 66, narrative: 'Call' }],
+])('tells a numeric flag from a decimal comma in %j', (cells, record) => {
+  expect(
+    listRecords([`entry,Lease Dispute,2027-01-05,${cells}`]),
+  ).toMatchObject([record]);
+});
+
 describe('limits', () => {
   test('accepts 5,000 lines and any blank lines', () => {
     expect(previewImport(Array(5000).fill(`${CALL}\n`)).rows).toHaveLength(

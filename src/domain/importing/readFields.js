@@ -32,13 +32,19 @@ function countDateCells(cells, index) {
   return 1;
 }
 
+/** In "1,0,y,Call" the y is a flag; in "1,0,No, not today" a space after the comma marks prose. */
+function startsWithFlag([cell = '', nextCell = '']) {
+  const isProse = !cell.startsWith(' ') && nextCell.startsWith(' ');
+  return !isProse && readFlag(cell.trim()) !== undefined;
+}
+
 /** Returns 2 when "1,5" was split in two. "1,0,Call, then draft" is hours, a flag and text. */
 function countHoursCells(cells, index, { columns }) {
-  const [whole, fraction = '', nextCell = ''] = cells.slice(index);
+  const [whole, fraction = '', ...laterCells] = cells.slice(index);
   const isFractionAFlag =
     columns.billable === index + 1 &&
     readFlag(fraction) !== undefined &&
-    readFlag(nextCell.trim()) === undefined;
+    !startsWithFlag(laterCells);
   const isSplit =
     SHORT_NUMBER_PATTERN.test(whole.trim()) &&
     SHORT_NUMBER_PATTERN.test(fraction) &&
