@@ -222,6 +222,14 @@ test.each([
   ).toMatchObject([record]);
 });
 
+test.each([
+  ['entry,Lease Dispute,2028-01-05,1,y,Call', 'valid'],
+  ['entry,Lease Dispute,2072-01-05,1,y,Call', 'futureDate'],
+  ['project,Harbor Co,Renewal,2072-01-05', 'valid'],
+])('on 2027-01-05, %j is %s', (line, outcome) => {
+  expect(listOutcomes([line], { today: '2027-01-05' })).toEqual([outcome]);
+});
+
 describe('limits', () => {
   test('accepts 5,000 lines and any blank lines', () => {
     expect(previewImport(Array(5000).fill(`${CALL}\n`)).rows).toHaveLength(

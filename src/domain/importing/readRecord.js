@@ -88,6 +88,9 @@ function readEntry(fields, context) {
   if (error) {
     return { error };
   }
+  if (context.latestEntryDate && date > context.latestEntryDate) {
+    return createError('futureDate', { text: fields.date });
+  }
   const duration =
     'endTime' in fields
       ? readTimeRange(fields, date, context)
@@ -150,7 +153,10 @@ const READERS = {
   word: readWord,
 };
 
-/** @param context `{ readDate, dateOrder }`: readDateText and the result of chooseDateOrder. */
+/**
+ * @param context `{ readDate, dateOrder, latestEntryDate }`: readDateText, the
+ *   result of chooseDateOrder and an optional date.
+ */
 export function readRecord({ text, layout }, fields, context) {
   if (text.length > IMPORT_LIMITS.rowLength) {
     return createError('rowTooLong');

@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { parseImport } from '../../domain/importing/parseImport';
+import { selectToday } from '../device/deviceSlice';
 import {
   listSavedEntries,
   selectEntriesByMonth,
@@ -20,14 +21,24 @@ export const selectImportWorkspace = createSelector(
     selectCustomTriggerWords,
     selectSettings,
     selectLocale,
+    selectToday,
   ],
-  (clients, projects, entriesByMonth, triggerWords, settings, locale) => ({
+  (
     clients,
     projects,
     entriesByMonth,
     triggerWords,
     settings,
     locale,
+    today,
+  ) => ({
+    clients,
+    projects,
+    entriesByMonth,
+    triggerWords,
+    settings,
+    locale,
+    today,
   }),
 );
 

@@ -26,7 +26,7 @@ function getVisibleRecords() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: new Date(2027, 0, 13) });
   store = await launchStore();
 });
 
