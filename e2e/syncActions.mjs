@@ -28,3 +28,18 @@ export async function pickBackupFile(page, text) {
     buffer: Buffer.from(text),
   });
 }
+
+export async function chooseMode(page, name) {
+  await page.getByRole('radio', { name }).click();
+}
+
+export async function offerMode(page, name) {
+  await openStorage(page);
+  await chooseMode(page, name);
+}
+
+export async function turnOnIcloud(page) {
+  await offerMode(page, 'iCloud');
+  await pressButton(page, 'Turn on iCloud sync');
+  await page.getByText('Synced with iCloud').waitFor();
+}

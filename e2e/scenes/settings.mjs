@@ -1,5 +1,6 @@
 import { openTab, pressButton } from '../actions.mjs';
 import { setControls } from '../preview.mjs';
+import { turnOnIcloud } from '../syncActions.mjs';
 
 async function openRow(page, name) {
   await openTab(page, 'Settings');
@@ -19,10 +20,7 @@ async function typeConfirmation(page) {
 }
 
 async function reachCloudConfirmation(page) {
-  await openRow(page, /^Storage and sync/);
-  await page.getByRole('radio', { name: /^iCloud/ }).click();
-  await pressButton(page, 'Turn on iCloud sync');
-  await page.getByText('Synced with iCloud').waitFor();
+  await turnOnIcloud(page);
   await pressButton(page, 'Back');
   await typeConfirmation(page);
   await pressButton(page, 'Continue');

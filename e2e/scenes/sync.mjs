@@ -1,26 +1,14 @@
 import { pressButton } from '../actions.mjs';
 import { setControls } from '../preview.mjs';
 import {
+  chooseMode,
   downloadBackup,
+  offerMode,
   openBackup,
   openStorage,
   pickBackupFile,
+  turnOnIcloud,
 } from '../syncActions.mjs';
-
-async function chooseMode(page, name) {
-  await page.getByRole('radio', { name }).click();
-}
-
-async function offerMode(page, name) {
-  await openStorage(page);
-  await chooseMode(page, name);
-}
-
-async function turnOnIcloud(page) {
-  await offerMode(page, 'iCloud');
-  await pressButton(page, 'Turn on iCloud sync');
-  await page.getByText('Synced with iCloud').waitFor();
-}
 
 async function syncWithFault(page, cloudFault) {
   await turnOnIcloud(page);

@@ -187,5 +187,29 @@ test('leaving with text in the box asks first', async () => {
   await openImport();
   await typeText(BOX, CALL);
   await press('Back');
-  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  expect(screen.getByText('Discard these rows?')).toBeOnTheScreen();
+});
+
+test('leaving after an import says that the imported rows are saved', async () => {
+  await openImport();
+  await pasteLines([CALL, BAD_DATE]);
+  await press('Import 1 valid row');
+  await press('Back');
+  expect(
+    screen.getByText(/rows that you imported are saved/),
+  ).toBeOnTheScreen();
+});
+
+test('the totals say that rows with errors are not included', async () => {
+  await openImport();
+  await pasteLines([CALL, BAD_DATE]);
+  expect(screen.getByText(/^1 row has an error/)).toBeOnTheScreen();
+});
+
+test('new text withdraws the Undo of Clear, which would overwrite it', async () => {
+  await openImport();
+  await typeText(BOX, CALL);
+  await press('Clear');
+  await typeText(BOX, DRAFT);
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });

@@ -7,14 +7,13 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
-import { EmptyState } from '../../components/common/EmptyState';
 import { OptionRow } from '../../components/common/OptionRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { useTheme } from '../../context/ThemeContext';
 import { FailureNotice } from './FailureNotice';
+import { WarningCard } from './WarningCard';
 
 const SCOPE_ICONS = { everywhere: Cloud, device: Smartphone };
 
@@ -73,14 +72,12 @@ export function CloudConfirmation({ provider, deletion, onConfirm }) {
     >
       <ScrollContent ref={scrollViewRef}>
         <FailureNotice deletion={deletion} provider={provider} />
-        <Card>
-          <EmptyState
-            icon={CloudOff}
-            tone="danger"
-            title={t('settings.deletion.cloud.heading', { provider })}
-            message={t('settings.deletion.cloud.message', { provider })}
-          />
-        </Card>
+        <WarningCard
+          icon={CloudOff}
+
+          title={t('settings.deletion.cloud.heading', { provider })}
+          message={t('settings.deletion.cloud.message', { provider })}
+        />
         <RowGroup>
           {Object.keys(SCOPE_ICONS).map(scope => (
             <ScopeRow

@@ -5,8 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
-import { EmptyState } from '../../components/common/EmptyState';
 import { ListRow, ValueRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
@@ -18,6 +16,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { selectRecordCounts } from '../../store/deletion/selectRecordCounts';
 import { selectIsSyncOn } from '../../store/sync/syncSelectors';
 import { FailureNotice } from './FailureNotice';
+import { WarningCard } from './WarningCard';
 
 export function TypedConfirmation({ asksAboutCloud, deletion, onConfirm }) {
   const { t } = useTranslation();
@@ -58,14 +57,12 @@ export function TypedConfirmation({ asksAboutCloud, deletion, onConfirm }) {
       }
     >
       <ScrollContent>
-        <Card>
-          <EmptyState
-            icon={TriangleAlert}
-            tone="danger"
-            title={t('settings.deletion.heading')}
-            message={t('settings.deletion.message')}
-          />
-        </Card>
+        <WarningCard
+          icon={TriangleAlert}
+
+          title={t('settings.deletion.heading')}
+          message={t('settings.deletion.message')}
+        />
         {provider && !asksAboutCloud && (
           <Notice
             message={t(

@@ -5,11 +5,10 @@ import { Button } from '../../components/common/Button';
 import { CardRow } from '../../components/common/CardRow';
 import { Screen } from '../../components/common/Screen';
 import { VirtualList } from '../../components/common/VirtualList';
-import { useCountText } from '../../hooks/useCountText';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { createLineEdit, EditLineSheet } from './EditLineSheet';
 import { FormatExamples } from './FormatExamples';
-import { ImportButton } from './ImportButton';
+import { ImportFooter } from './ImportFooter';
 import { ImportListHeader } from './ImportListHeader';
 import { PreviewRow } from './PreviewRow';
 import { useImportPreview } from './useImportPreview';
@@ -21,9 +20,8 @@ const getRowKey = row => String(row.lineNumber);
 
 export function ImportScreen({ navigation }) {
   const { t } = useTranslation();
-  const getCountText = useCountText();
   const session = useImportSession();
-  const { input, summary, isImporting } = session;
+  const { input, summary } = session;
   const { preview, isPending } = useImportPreview(input);
   const filter = useRowFilter(preview, input.revision);
   const [lineEdit, setLineEdit] = useState(null);
@@ -38,7 +36,13 @@ export function ImportScreen({ navigation }) {
     !isPending &&
     rowCounts?.duplicate > 0 &&
     rowCounts.duplicate === preview.rows.length;
-  const leaveScreen = useLeaveGuard(hasText && !hasOnlyDuplicates);
+  const isComplete = hasText ? hasOnlyDuplicates : Boolean(summary);
+  const leaveScreen = useLeaveGuard(hasText && !isComplete, {
+    title: t('importing.leave.title'),
+    message: t(
+      summary ? 'importing.leave.afterImport' : 'importing.leave.beforeImport',
+    ),
+  });
 
   const openLineEdit = useCallback(
     row => {
@@ -65,32 +69,6 @@ export function ImportScreen({ navigation }) {
     [rowCount, openLineEdit],
   );
 
-  function renderFooter() {
-    if (hasOnlyDuplicates || (summary && !hasText)) {
-      return <Button title={t('common.done')} onPress={navigation.goBack} />;
-    }
-    if (!rowCounts) {
-      return null;
-    }
-    if (summary && !isPending && rowCounts.valid === 0 && rowCounts.error > 0) {
-      return (
-        <Button
-          title={getCountText('importing.finishWithout', rowCounts.error)}
-          variant="tint"
-          onPress={() => leaveScreen()}
-        />
-      );
-    }
-    return (
-      <ImportButton
-        validCount={rowCounts.valid}
-        isPending={isPending}
-        isImporting={isImporting}
-        onPress={session.importRows}
-      />
-    );
-  }
-
   const hasOnlyErrors = rowCounts?.valid === 0 && rowCounts.duplicate === 0;
   const showsExamples = hasText ? hasOnlyErrors : !summary;
 
@@ -108,7 +86,17 @@ export function ImportScreen({ navigation }) {
           />
         )
       }
-      footer={renderFooter()}
+      footer={
+        (isComplete || rowCounts) && (
+          <ImportFooter
+            session={session}
+            rowCounts={rowCounts}
+            isPending={isPending}
+            isComplete={isComplete}
+            onLeave={() => leaveScreen()}
+          />
+        )
+      }
     >
       <VirtualList
         ref={listRef}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
+import { useCountText } from '../../hooks/useCountText';
 import { DateOrderNotice } from './DateOrderNotice';
 import { ImportTotals } from './ImportTotals';
 import { StatusFilter } from './StatusFilter';
@@ -16,6 +17,7 @@ export function PreviewOverview({
   onChangeDateOrder,
 }) {
   const { t } = useTranslation();
+  const getCountText = useCountText();
   const { rows, rowCounts, dateOrder, ignoredColumns } = preview;
 
   if (rows.length === 0) {
@@ -42,6 +44,11 @@ export function PreviewOverview({
             {t('importing.previewTitle')}
           </AppText>
           <ImportTotals summary={preview} />
+          {rowCounts.error > 0 && (
+            <AppText variant="captionBold" color="danger">
+              {getCountText('importing.errorsSkipped', rowCounts.error)}
+            </AppText>
+          )}
           {ignoredColumns.length > 0 && (
             <AppText variant="caption" color="textSecondary" numberOfLines={4}>
               {t('importing.ignoredColumns', {

@@ -1,3 +1,4 @@
+import uniqueId from 'lodash-es/uniqueId';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -31,21 +32,19 @@ export function useImportSession() {
   const [input, setInput] = useState({
     text: '',
     preferredDateOrder: null,
-    revision: 0,
+    revision: null,
   });
   const lastImport = imports.at(-1);
   const hasNewText = input.text !== '' && input.text !== lastImport?.errorText;
 
   function changeInput(changes) {
+    // A toast's Undo restores older text, which would overwrite this change.
+    showToast(null);
     setInput(current => ({ ...current, ...changes }));
   }
 
   function replaceText(text, preferredDateOrder = null) {
-    setInput(({ revision }) => ({
-      text,
-      preferredDateOrder,
-      revision: revision + 1,
-    }));
+    changeInput({ text, preferredDateOrder, revision: uniqueId() });
   }
 
   function restoreInput({ text, preferredDateOrder }) {

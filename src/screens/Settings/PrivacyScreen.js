@@ -6,9 +6,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Card } from '../../components/common/Card';
-import { EmptyState } from '../../components/common/EmptyState';
 import { ExplanationRow } from '../../components/common/ExplanationRow';
+import { MessageCard } from '../../components/common/MessageCard';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -35,14 +34,12 @@ export function PrivacyScreen({ navigation }) {
   return (
     <Screen title={t('settings.privacy.title')} onBack={navigation.goBack}>
       <ScrollContent>
-        <Card>
-          <EmptyState
-            icon={ShieldCheck}
-            tone="success"
-            title={t('settings.privacy.heading')}
-            message={t('settings.privacy.message')}
-          />
-        </Card>
+        <MessageCard
+          icon={ShieldCheck}
+          tone="success"
+          title={t('settings.privacy.heading')}
+          message={t('settings.privacy.message')}
+        />
         <Section title={t('settings.privacy.onDevice')}>
           <RowGroup>
             <PointRow name="voice" icon={Mic} />

@@ -3,11 +3,11 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/common/Button';
+import { MessageCard } from '../../components/common/MessageCard';
 import { useDialog } from '../../context/DialogContext';
 import { MAX_BACKUP_MEGABYTES } from '../../domain/backup/backupFile';
 import { useBlockingTask } from '../../hooks/useBlockingTask';
 import { pickBackup } from '../../store/backup/backupThunks';
-import { BackupCard } from './BackupCard';
 
 /** onPicked receives `{ backup, preview }` of a valid file. */
 export function RestoreBackupCard({ isMainAction, onPicked }) {
@@ -32,8 +32,8 @@ export function RestoreBackupCard({ isMainAction, onPicked }) {
   }
 
   return (
-    <BackupCard
-      isMainAction={isMainAction}
+    <MessageCard
+      isCompact={!isMainAction}
       icon={ArchiveRestore}
       title={t('sync.backup.pickTitle')}
       message={t('sync.backup.pickMessage')}
@@ -45,6 +45,6 @@ export function RestoreBackupCard({ isMainAction, onPicked }) {
         isBusy={isPicking}
         onPress={handlePick}
       />
-    </BackupCard>
+    </MessageCard>
   );
 }

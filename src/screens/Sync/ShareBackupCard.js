@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
+import { MessageCard } from '../../components/common/MessageCard';
 import { Notice } from '../../components/common/Notice';
 import { useBlockingTask } from '../../hooks/useBlockingTask';
 import { shareBackup } from '../../store/backup/backupThunks';
-import { BackupCard } from './BackupCard';
 
 export function ShareBackupCard({ isMainAction }) {
   const { t } = useTranslation();
@@ -26,8 +26,8 @@ export function ShareBackupCard({ isMainAction }) {
   }
 
   return (
-    <BackupCard
-      isMainAction={isMainAction}
+    <MessageCard
+      isCompact={!isMainAction}
       icon={Archive}
       title={t('sync.backup.shareTitle')}
       message={t('sync.backup.shareMessage')}
@@ -49,6 +49,6 @@ export function ShareBackupCard({ isMainAction }) {
       <AppText variant="caption" color="textSecondary" isCentered>
         {t('sync.backup.shareFootnote')}
       </AppText>
-    </BackupCard>
+    </MessageCard>
   );
 }

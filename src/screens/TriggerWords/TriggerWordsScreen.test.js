@@ -28,7 +28,7 @@ async function fillNewWord(word, expansion) {
 
 test('search looks in words and expansions', async () => {
   await openTriggerWords();
-  await typeText('Search trigger words', 'status');
+  await typeText('Word or phrase', 'status');
   expect(screen.getAllByText(/^;/).map(text => text.children.join(''))).toEqual(
     [';sc', ';stat'],
   );
@@ -36,7 +36,7 @@ test('search looks in words and expansions', async () => {
 
 test('a search without matches says so', async () => {
   await openTriggerWords();
-  await typeText('Search trigger words', 'zoning');
+  await typeText('Word or phrase', 'zoning');
   expect(screen.getByText('No trigger word matches')).toBeOnTheScreen();
 });
 

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
+import { useCountText } from '../../hooks/useCountText';
+
+/** The screen's next step. rowCounts is that of the preview; isComplete means that no row is left to act on. */
+export function ImportFooter({
+  session,
+  rowCounts,
+  isPending,
+  isComplete,
+  onLeave,
+}) {
+  const { t } = useTranslation();
+  const getCountText = useCountText();
+
+  if (isComplete) {
+    return <Button title={t('common.done')} onPress={onLeave} />;
+  }
+  if (session.isImporting) {
+    return (
+      <Button
+        isBusy
+        title={getCountText('importing.importing', rowCounts.valid)}
+      />
+    );
+  }
+  if (isPending) {
+    return <Button isBusy title={t('importing.checking')} />;
+  }
+  if (rowCounts.valid > 0) {
+    return (
+      <Button
+        title={getCountText('importing.import', rowCounts.valid)}
+        onPress={session.importRows}
+      />
+    );
+  }
+  if (session.summary && rowCounts.error > 0) {
+    return (
+      <Button
+        title={getCountText('importing.finishWithout', rowCounts.error)}
+        variant="tint"
+        onPress={onLeave}
+      />
+    );
+  }
+  return <Button isDisabled title={t('importing.nothingToImport')} />;
+}
