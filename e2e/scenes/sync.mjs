@@ -145,6 +145,15 @@ export const scenes = [
     },
   },
   {
+    name: 'restore-deleted',
+    async run(page) {
+      await openBackup(page);
+      const backupText = await downloadBackup(page);
+      await deleteFirstProject(page);
+      await pickBackupFile(page, backupText);
+    },
+  },
+  {
     name: 'restore-error',
     async run(page) {
       await openBackup(page);

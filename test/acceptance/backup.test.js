@@ -42,12 +42,11 @@ test('a backup restores the entries on a new device', async () => {
   expect(screen.getByRole('button', { name: ENTRY_ROW })).toBeOnTheScreen();
 });
 
-test('a restore offers to bring back a deleted entry', async () => {
+test('a restore brings back deleted records when nothing else differs', async () => {
   const { app, content } = await renderBackedUpApp();
   await runRowAction(ENTRY_ROW, 'delete');
 
   await pickFile(app, content);
-  await press(/^Bring back 1 deleted record/, 'switch');
   await press('Restore');
   await returnToLog();
 
@@ -88,4 +87,17 @@ test('a device without projects offers restoring first', async () => {
   expect(
     screen.getAllByRole('button', { name: /a file$/ })[0],
   ).toHaveAccessibleName('Restore from a file');
+});
+
+test('deleted records stay deleted by default when a backup adds others', async () => {
+  const { app, content } = await renderBackedUpApp();
+  await runRowAction(ENTRY_ROW, 'delete');
+  const backup = JSON.parse(content);
+  backup.clients.push({ ...backup.clients[0], id: 'other', name: 'Other LLP' });
+
+  await pickFile(app, JSON.stringify(backup));
+
+  expect(
+    screen.getByRole('switch', { name: /^Bring back 1 deleted record/ }),
+  ).not.toBeChecked();
 });

@@ -35,14 +35,8 @@ export function ImportFooter({
       />
     );
   }
-  if (session.summary && rowCounts.error > 0) {
-    return (
-      <Button
-        title={getCountText('importing.finishWithout', rowCounts.error)}
-        variant="tint"
-        onPress={onLeave}
-      />
-    );
+  if (session.summary) {
+    return <Button title={t('common.done')} variant="tint" onPress={onLeave} />;
   }
   return <Button isDisabled title={t('importing.nothingToImport')} />;
 }

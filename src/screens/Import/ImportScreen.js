@@ -37,7 +37,7 @@ export function ImportScreen({ navigation }) {
     rowCounts?.duplicate > 0 &&
     rowCounts.duplicate === preview.rows.length;
   const isComplete = hasText ? hasOnlyDuplicates : Boolean(summary);
-  const leaveScreen = useLeaveGuard(hasText && !isComplete, {
+  useLeaveGuard(hasText && !isComplete, {
     title: t('importing.leave.title'),
     message: t(
       summary ? 'importing.leave.afterImport' : 'importing.leave.beforeImport',
@@ -93,7 +93,7 @@ export function ImportScreen({ navigation }) {
             rowCounts={rowCounts}
             isPending={isPending}
             isComplete={isComplete}
-            onLeave={() => leaveScreen()}
+            onLeave={navigation.goBack}
           />
         )
       }

@@ -1,74 +1,16 @@
-import Briefcase from 'lucide-react-native/icons/briefcase';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Clock from 'lucide-react-native/icons/clock';
-import Users from 'lucide-react-native/icons/users';
-import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
-import { Badge } from '../../components/common/Badge';
 import { Button } from '../../components/common/Button';
-import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SheetPage } from '../../components/common/SheetPage';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { useBlockingTask } from '../../hooks/useBlockingTask';
 import { useCountText } from '../../hooks/useCountText';
 import { useFormatInstant } from '../../hooks/useFormatInstant';
-import { useLayout } from '../../hooks/useLayout';
 import { restoreBackup } from '../../store/backup/backupThunks';
-
-const COLLECTION_ICONS = {
-  entries: Clock,
-  projects: Briefcase,
-  clients: Users,
-  triggerWords: Zap,
-  calculations: CalendarClock,
-};
-
-const CHANGE_TONES = {
-  added: 'success',
-  updated: 'primary',
-  removed: 'danger',
-};
-
-function listChangeKinds(counts) {
-  return Object.keys(CHANGE_TONES).filter(kind => counts[kind] > 0);
-}
-
-function CollectionRow({ collectionName, counts }) {
-  const { t } = useTranslation();
-  const getCountText = useCountText();
-  const { isStacked } = useLayout();
-  const changes = listChangeKinds(counts).map(kind => ({
-    tone: CHANGE_TONES[kind],
-    title: getCountText(`sync.backup.preview.${kind}`, counts[kind]),
-  }));
-  const changeText =
-    changes.map(change => change.title).join(', ') ||
-    t('sync.backup.preview.unchanged');
-  const hasBadges = changes.length > 0 && !isStacked;
-  return (
-    <ListRow
-      icon={COLLECTION_ICONS[collectionName]}
-      tone={changes.length > 0 ? 'primary' : 'neutral'}
-      title={t(`sync.backup.preview.collections.${collectionName}`)}
-      subtitle={getCountText('sync.backup.preview.total', counts.total)}
-      value={hasBadges ? null : changeText}
-      trailing={
-        hasBadges && (
-          <View style={styles.badges}>
-            {changes.map(change => (
-              <Badge key={change.tone} {...change} />
-            ))}
-          </View>
-        )
-      }
-    />
-  );
-}
+import { listChangeKinds, RestoreChanges } from './RestoreChanges';
 
 /** The sheet page that shows what restoring backup would change, and restores it. */
 export function RestorePreviewPage({ backup, preview, onRestored }) {
@@ -76,16 +18,19 @@ export function RestorePreviewPage({ backup, preview, onRestored }) {
   const dispatch = useDispatch();
   const formatInstant = useFormatInstant();
   const getCountText = useCountText();
-  const [includesDeleted, setIncludesDeleted] = useState(false);
+  const hasMergeChanges = Object.values(preview.counts).some(
+    counts => listChangeKinds(counts, { includesDeleted: false }).length > 0,
+  );
+  // When deletions are the only difference, they are the reason for restoring.
+  const [includesDeleted, setIncludesDeleted] = useState(
+    preview.deletedSinceCount > 0 && !hasMergeChanges,
+  );
   const [includesSettings, setIncludesSettings] = useState(
     preview.isDeviceEmpty,
   );
   const [isRestoring, runRestore] = useBlockingTask();
 
-  const hasEffect =
-    includesDeleted ||
-    includesSettings ||
-    Object.values(preview.counts).flatMap(listChangeKinds).length > 0;
+  const hasEffect = hasMergeChanges || includesDeleted || includesSettings;
 
   async function handleRestore() {
     await runRestore(() =>
@@ -116,15 +61,6 @@ export function RestorePreviewPage({ backup, preview, onRestored }) {
         })}
       </AppText>
       <RowGroup>
-        {Object.keys(COLLECTION_ICONS).map(collectionName => (
-          <CollectionRow
-            key={collectionName}
-            collectionName={collectionName}
-            counts={preview.counts[collectionName]}
-          />
-        ))}
-      </RowGroup>
-      <RowGroup>
         {preview.deletedSinceCount > 0 && (
           <SwitchRow
             title={getCountText(
@@ -143,10 +79,10 @@ export function RestorePreviewPage({ backup, preview, onRestored }) {
           onChange={setIncludesSettings}
         />
       </RowGroup>
+      <RestoreChanges
+        countsByCollection={preview.counts}
+        includesDeleted={includesDeleted}
+      />
     </SheetPage>
   );
 }
-
-const styles = StyleSheet.create({
-  badges: { alignItems: 'flex-end', gap: 4 },
-});

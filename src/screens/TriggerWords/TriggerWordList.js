@@ -1,20 +1,19 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { CardRow } from '../../components/common/CardRow';
 import { IconButton } from '../../components/common/IconButton';
+import { ListSearch } from '../../components/common/ListSearch';
+import { ResultList } from '../../components/common/ResultList';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { SearchField } from '../../components/common/SearchField';
 import { SectionLabel } from '../../components/common/SectionLabel';
-import { VirtualList } from '../../components/common/VirtualList';
 import { BUILT_IN_TRIGGER_WORDS } from '../../domain/triggerWords/builtInTriggerWords';
 import { findOverriddenBuiltIn } from '../../domain/triggerWords/overrides';
 import { searchTriggerWords } from '../../domain/triggerWords/searchTriggerWords';
 import { useLayout } from '../../hooks/useLayout';
 import { selectCustomTriggerWords } from '../../store/triggerWords/triggerWordSelectors';
-import { SPACING } from '../../theme/metrics';
 import { AddWordCard } from './AddWordCard';
 import { TriggerWordRow } from './TriggerWordRow';
 
@@ -31,11 +30,15 @@ function listGroupItems(groupName, triggerWords) {
   return count > 0 ? [{ type: 'heading', id: groupName, count }, ...rows] : [];
 }
 
-export function TriggerWordList({ selectedId, onOpen, onDelete, onBack }) {
+const TriggerWordResults = memo(function TriggerWordResults({
+  query,
+  selectedId,
+  onOpen,
+  onDelete,
+}) {
   const { t } = useTranslation();
   const { hasTwoPanes } = useLayout();
   const customWords = useSelector(selectCustomTriggerWords);
-  const [query, setQuery] = useState('');
   const items = useMemo(
     () => [
       ...listGroupItems('custom', searchTriggerWords(customWords, query)),
@@ -77,6 +80,26 @@ export function TriggerWordList({ selectedId, onOpen, onDelete, onBack }) {
   }
 
   return (
+    <ResultList
+      query={query}
+      data={items}
+      getItemType={item => item.type}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        showsIntro ? (
+          <AddWordCard kind="intro" onAdd={addWord} style={styles.card} />
+        ) : null
+      }
+      ListEmptyComponent={
+        <AddWordCard kind="noMatches" onAdd={addWord} style={styles.card} />
+      }
+    />
+  );
+});
+
+export function TriggerWordList({ selectedId, onOpen, onDelete, onBack }) {
+  const { t } = useTranslation();
+  return (
     <>
       <ScreenHeader
         title={t('triggerWords.title')}
@@ -86,37 +109,22 @@ export function TriggerWordList({ selectedId, onOpen, onDelete, onBack }) {
             icon={Plus}
             variant="primary"
             label={t('triggerWords.add')}
-            onPress={addWord}
+            onPress={() => onOpen({})}
           />
         }
       />
-      <SearchField
-        value={query}
-        onChangeText={setQuery}
+      <ListSearch
         placeholder={t('triggerWords.search')}
-        style={styles.search}
-      />
-      {/* The key starts the results of each query at the top. */}
-      <VirtualList
-        key={query}
-        data={items}
-        getItemType={item => item.type}
-        renderItem={renderItem}
-        ListHeaderComponent={
-          showsIntro ? (
-            <AddWordCard kind="intro" onAdd={addWord} style={styles.card} />
-          ) : null
-        }
-        ListEmptyComponent={
-          <AddWordCard kind="noMatches" onAdd={addWord} style={styles.card} />
-        }
+        Results={TriggerWordResults}
+        selectedId={selectedId}
+        onOpen={onOpen}
+        onDelete={onDelete}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.screen, paddingBottom: 4 },
   heading: { paddingTop: 16 },
   card: { marginTop: 8 },
 });

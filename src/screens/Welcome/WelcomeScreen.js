@@ -45,7 +45,7 @@ function ExistingDataChoices({ onChoose }) {
             key={routeName}
             icon={icon}
             title={t(`help.welcome.projects.routes.${routeName}`)}
-            onPress={() => onChoose(routeName)}
+            onPress={() => onChoose({ name: routeName })}
           />
         ))}
       </ChipRow>
@@ -67,15 +67,16 @@ export function WelcomeScreen({ navigation }) {
     isCurrent: name === PAGE_NAMES[pageIndex],
   });
 
-  /** Replaces this screen with the tabs, under the routes that routeNames lists. */
-  function finishWelcome(...routeNames) {
+  /** Replaces this screen with the tabs, under routes. */
+  function finishWelcome(...routes) {
     dispatch(settingsChanged({ hasSeenWelcome: true }));
     navigation.reset({
-      routes: ['Tabs', ...routeNames].map(name => ({ name })),
+      routes: [{ name: 'Tabs' }, ...routes],
     });
   }
 
-  const addFirstProject = () => finishWelcome('ProjectEdit');
+  const addFirstProject = () =>
+    finishWelcome({ name: 'ProjectEdit', params: { returnsAfterSave: true } });
 
   return (
     <Screen
