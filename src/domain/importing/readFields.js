@@ -75,7 +75,7 @@ function rejoinSplitValues(cells, layout) {
   }, cells);
 }
 
-/** Returns at most layout.cellCount filled cells, or null when the surplus has no place. */
+/** Returns at most layout.cellCount filled cells, or null when no field can take the surplus. */
 function fitCells({ text, cells, layout }) {
   const { columns, cellCount, delimiter, header } = layout;
   if (cells.length <= cellCount) {

@@ -74,7 +74,7 @@ export function createDriveClient({ auth, apiUrl, timeoutMs }) {
         method: 'GET',
       });
       const page = attempt(JSON.parse, response.text);
-      // A captive portal's page must not pass for an empty folder.
+      // A captive portal's page must not pass for an empty appDataFolder.
       if (!Array.isArray(page?.files)) {
         throw createUnreachableError('The response has no files array');
       }

@@ -2,7 +2,7 @@ import { CLOUD_ERROR_CODES, CloudError } from '../../domain/cloud/cloudErrors';
 
 const MAX_ATTEMPT_COUNT = 4;
 
-/** Runs operation until it succeeds or fails for good, with exponential backoff and jitter. */
+/** Runs operation until it succeeds or fails permanently, with exponential backoff and jitter. */
 export async function runWithRetries(operation, { isRetryable, retryDelayMs }) {
   for (let attemptCount = 1; ; attemptCount += 1) {
     try {

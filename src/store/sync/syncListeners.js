@@ -16,7 +16,7 @@ import {
 import { syncTurnedOn } from './syncSlice';
 import { compactTombstones, syncNow } from './syncThunks';
 
-export const SAVE_DEBOUNCE_MS = 5000;
+const SAVE_DEBOUNCE_MS = 5000;
 
 function syncPendingChanges({ dispatch, getState }) {
   if (selectHasPendingChanges(getState())) {
