@@ -15,8 +15,8 @@ export const SERVICE_METHODS = [
   'personal',
 ];
 export const SERVICE_DAY_COUNT = 3;
-export const TRIGGER_YEARS = { firstYear: 1950, lastYear: 2199 };
 
+const TRIGGER_YEARS = { firstYear: 1950, lastYear: 2199 };
 const METHODS_WITH_SERVICE_DAYS = ['mail', 'clerk', 'consented'];
 
 export function getSign({ direction }) {

@@ -9,7 +9,6 @@ import { useLayout } from '../../hooks/useLayout';
 import { CalculatorNotices } from './CalculatorNotices';
 import { InputEditors } from './InputEditors';
 import { InputRows } from './InputRows';
-import { PresetList } from './PresetList';
 import { NoResultCard, ResultCard } from './ResultCard';
 import { SaveDeadlineSheet } from './SaveDeadlineSheet';
 import { ShareButton } from './ShareButton';
@@ -60,15 +59,7 @@ export function DeadlinesScreen({ navigation }) {
     >
       {hasTwoPanes ? (
         <TwoPanes
-          primary={
-            <ScrollContent>
-              {inputs}
-              <PresetList
-                selectedPreset={calculator.fields.preset}
-                onSelect={calculator.applyPreset}
-              />
-            </ScrollContent>
-          }
+          primary={<ScrollContent>{inputs}</ScrollContent>}
           secondary={
             <ScrollContent>
               {result}

@@ -12,10 +12,7 @@ import { formatMoment } from './formatMoment';
 
 // Longer than any valid amount, so that 1000 gets an error instead of becoming 100.
 const MAX_AMOUNT_LENGTH = 6;
-const QUICK_AMOUNTS = {
-  days: [7, 14, 21, 30],
-  hours: [24, 48, 72],
-};
+const QUICK_AMOUNTS = { days: [14, 21, 30], hours: [24, 48, 72] };
 
 function PeriodPage({ calculator, onDone }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { COVERED_YEARS } from '../../domain/deadlines/holidays';
 import { i18n } from '../../locales/i18n';
 import { formatMoment } from './formatMoment';
 
-export function describePeriod({ amount, unit, direction }) {
+function describePeriod({ amount, unit, direction }) {
   if (Number.isNaN(amount)) {
     return i18n.t('deadlines.period.invalid');
   }
