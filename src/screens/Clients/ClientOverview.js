@@ -12,7 +12,8 @@ import {
 } from '../../store/projects/projectEntrySelectors';
 import { SPACING } from '../../theme/metrics';
 import { HoursCard } from '../Projects/detail/HoursCard';
-import { MAX_HEADER_NAME_LENGTH, TextRow } from '../Projects/detail/TextRow';
+import { TextRow } from '../Projects/detail/TextRow';
+import { useMaxHeaderNameLength } from '../Projects/detail/useMaxHeaderNameLength';
 
 /** Everything in a client's detail above its projects. */
 export function ClientOverview({ client }) {
@@ -24,7 +25,7 @@ export function ClientOverview({ client }) {
   const allTimeTotals = useSelector(state =>
     selectClientAllTimeTotals(state, client.id),
   );
-  const hasLongName = client.name.length > MAX_HEADER_NAME_LENGTH;
+  const hasLongName = client.name.length > useMaxHeaderNameLength();
   const hasCode = Boolean(client.code);
   const hasNotes = Boolean(client.notes);
 

@@ -5,10 +5,13 @@ import { ProjectFormFields } from './edit/ProjectFormFields';
 import { RecordFormScreen } from './edit/RecordFormScreen';
 import { useProjectForm } from './edit/useProjectForm';
 
-/** Edits `params.projectId`, or creates a project, for `params.clientId` when given. */
+/**
+ * Edits `params.projectId`, or creates a project, for `params.clientId` when
+ * given. A new project opens its detail, unless `params.returnsAfterSave`.
+ */
 export function ProjectEditScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { projectId, clientId } = route.params ?? {};
+  const { projectId, clientId, returnsAfterSave } = route.params ?? {};
   const isNew = projectId === undefined;
   const project = useSelector(state => selectProject(state, projectId));
   const { form, saveEdits } = useProjectForm({ projectId, clientId });
@@ -20,7 +23,7 @@ export function ProjectEditScreen({ navigation, route }) {
       form={form}
       onSave={saveEdits}
       onSaved={savedId =>
-        isNew
+        isNew && !returnsAfterSave
           ? navigation.replace('ProjectDetail', { projectId: savedId })
           : navigation.goBack()
       }

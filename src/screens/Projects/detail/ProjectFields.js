@@ -9,12 +9,14 @@ import { Section } from '../../../components/common/Section';
 import { ClientAvatar } from '../../../components/projects/ClientAvatar';
 import { resolveBillable } from '../../../domain/entries/billable';
 import { selectSettings } from '../../../store/settings/settingsSlice';
-import { MAX_HEADER_NAME_LENGTH, TextRow } from './TextRow';
+import { TextRow } from './TextRow';
+import { useMaxHeaderNameLength } from './useMaxHeaderNameLength';
 
 export function ProjectFields({ project, client }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const settings = useSelector(selectSettings);
+  const hasLongName = project.name.length > useMaxHeaderNameLength();
   const isBillable = resolveBillable({ project, settings });
   const urgency = t(`projects.urgency.${project.urgency}`);
   const urgencyProps =
@@ -25,7 +27,7 @@ export function ProjectFields({ project, client }) {
   return (
     <Section title={t('projects.detail.details')}>
       <RowGroup>
-        {project.name.length > MAX_HEADER_NAME_LENGTH && (
+        {hasLongName && (
           <TextRow title={t('projects.detail.name')} text={project.name} />
         )}
         <ListRow

@@ -3,6 +3,7 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { ListSearch } from '../../../components/common/ListSearch';
+import { useLayout } from '../../../hooks/useLayout';
 import { selectProjectGroups } from '../../../store/projects/projectListSelectors';
 import { selectProjectSearchTextById } from '../../../store/projects/projectSelectors';
 import { EmptyList } from './EmptyList';
@@ -40,6 +41,7 @@ const ProjectResults = memo(function ProjectResults({
 
 export function ProjectList({ selectedId, onOpen, onAdd }) {
   const { t } = useTranslation();
+  const { isStacked } = useLayout();
   const isEmpty = useSelector(state => selectProjectGroups(state).length === 0);
   return isEmpty ? (
     <EmptyList
@@ -51,7 +53,7 @@ export function ProjectList({ selectedId, onOpen, onAdd }) {
     />
   ) : (
     <ListSearch
-      placeholder={t('projects.list.search')}
+      placeholder={t(`projects.list.${isStacked ? 'searchShort' : 'search'}`)}
       Results={ProjectResults}
       selectedId={selectedId}
       onOpen={onOpen}

@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CardRow } from '../../../components/common/CardRow';
 import { Touchable } from '../../../components/common/Touchable';
 import { ClientAvatar } from '../../../components/projects/ClientAvatar';
 import { useLayout } from '../../../hooks/useLayout';
 import { useStyles } from '../../../hooks/useStyles';
+
+// A narrower screen gives the avatar's space to the names.
+const MIN_WIDTH_FOR_AVATAR = 350;
 
 /** The layout of a project or client row: an avatar, names, and figures that move below them at large text. */
 export function SummaryRow({
@@ -17,6 +20,8 @@ export function SummaryRow({
 }) {
   const styles = useStyles(createStyles);
   const { isStacked } = useLayout();
+  const { width } = useWindowDimensions();
+  const hasAvatar = !isStacked && width >= MIN_WIDTH_FOR_AVATAR;
   return (
     <CardRow isFirst={isFirst} isLast={isLast}>
       <Touchable
@@ -24,7 +29,7 @@ export function SummaryRow({
         style={[styles.row, isSelected && styles.selected]}
         {...touchableProps}
       >
-        {!isStacked && <ClientAvatar client={client} />}
+        {hasAvatar && <ClientAvatar client={client} />}
         <View style={[styles.content, !isStacked && styles.sideBySide]}>
           <View style={!isStacked && styles.names}>{names}</View>
           <View style={[styles.figures, !isStacked && styles.endAligned]}>
