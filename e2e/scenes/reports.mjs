@@ -49,6 +49,16 @@ export const scenes = [
   { name: 'week', run: openLastWeek },
   { name: 'uncounted-timer', run: page => openTab(page, 'Reports') },
   {
+    name: 'uncounted-draft',
+    async run(page) {
+      await page.getByPlaceholder('Type an entry…').fill('Call clerk #0.2h');
+      await pressButton(page, 'Review typed entry');
+      await page.getByLabel('Narrative').waitFor();
+      await page.mouse.click(10, 10);
+      await openTab(page, 'Reports');
+    },
+  },
+  {
     name: 'day',
     async run(page) {
       await openTab(page, 'Reports');

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import sumBy from 'lodash-es/sumBy';
 import { Dimensions } from 'react-native';
+import { createDraft } from '../../src/domain/entries/draft';
 import { toPaused } from '../../src/domain/timers/timer';
+import { draftsAdded } from '../../src/store/drafts/draftsSlice';
 import { commitImport } from '../../src/store/importing/importThunks';
-import { createEntry, HARBOR_RECORDS } from '../harborPractice';
+import { createEntry, HARBOR_RECORDS, TODAY } from '../harborPractice';
 import {
   advanceTime,
   openTab,
@@ -255,6 +257,17 @@ describe('summary and groups', () => {
     expect(
       screen.getByText('1 unfinished timer is not in these totals.'),
     ).toBeOnTheScreen();
+  });
+
+  test('opens a draft that is outside the totals', async () => {
+    const { store } = await openReports();
+    const draft = createDraft('draft', {
+      date: TODAY,
+      narrative: 'Call clerk',
+    });
+    act(() => store.dispatch(draftsAdded([draft])));
+    await press('Review the draft');
+    expect(screen.getByDisplayValue('Call clerk')).toBeOnTheScreen();
   });
 
   test('invites the first entry', async () => {

@@ -14,17 +14,17 @@ import {
   getQuickRanges,
   setRangeDate,
 } from '../../domain/reports/dateRanges';
+import { useCountText } from '../../hooks/useCountText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { selectToday } from '../../store/device/deviceSlice';
 import { selectRecordedRange } from '../../store/reports/reportSelectors';
-import { useReportText } from './useReportText';
 
 const DATE_FIELDS = ['startDate', 'endDate'];
 
 function CustomRangePage({ initialRange, onApply }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { translateCount } = useReportText();
+  const getCountText = useCountText();
   const today = useSelector(selectToday);
   const allTime = useSelector(selectRecordedRange);
   const [range, setRange] = useState(initialRange);
@@ -36,7 +36,7 @@ function CustomRangePage({ initialRange, onApply }) {
       title={t('reports.customRange.title')}
       footer={
         <Button
-          title={translateCount('reports.customRange.apply', countDays(range))}
+          title={getCountText('reports.customRange.apply', countDays(range))}
           onPress={() => onApply(range)}
         />
       }

@@ -12,14 +12,14 @@ import {
   NO_CRITERIA,
   setClientCriterion,
 } from '../../domain/reports/reportFilter';
+import { useCountText } from '../../hooks/useCountText';
 import { selectProjectsById } from '../../store/projects/projectSelectors';
 import { ClientOptionsPage, ProjectOptionsPage } from './FilterOptionsPage';
 import { useCriterionNames } from './useCriterionNames';
-import { useReportText } from './useReportText';
 
 function CriteriaPage({ criteria, entryCount, onChange, onOpenPage, onClose }) {
   const { t } = useTranslation();
-  const { translateCount } = useReportText();
+  const getCountText = useCountText();
   const names = useCriterionNames(criteria);
   return (
     <SheetPage
@@ -36,7 +36,7 @@ function CriteriaPage({ criteria, entryCount, onChange, onOpenPage, onClose }) {
       }
       footer={
         <Button
-          title={translateCount('reports.filter.apply', entryCount)}
+          title={getCountText('reports.filter.apply', entryCount)}
           onPress={onClose}
         />
       }

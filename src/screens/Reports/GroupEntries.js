@@ -12,6 +12,7 @@ import { SectionLabel } from '../../components/common/SectionLabel';
 import { VirtualList } from '../../components/common/VirtualList';
 import { EntryRow } from '../../components/entries/EntryRow';
 import { narrowFilter } from '../../domain/reports/reportFilter';
+import { useCountText } from '../../hooks/useCountText';
 import {
   selectReport,
   selectReportEntries,
@@ -47,7 +48,8 @@ function EmptyGroup({ onBack }) {
 /** The entries of one group of a report, oldest first and with full narratives, under its own header. */
 export function GroupEntries({ reportFilter, groupBy, groupId, onBack }) {
   const { t } = useTranslation();
-  const { formatRange, translateCount } = useReportText();
+  const { formatRange } = useReportText();
+  const getCountText = useCountText();
   const { title } = useGroupIdentity(groupBy, groupId);
   const filter = useMemo(
     () => narrowFilter(reportFilter, groupBy, groupId),
@@ -56,7 +58,7 @@ export function GroupEntries({ reportFilter, groupBy, groupId, onBack }) {
   const { totals } = useSelector(state => selectReport(state, filter));
   const entries = useSelector(state => selectReportEntries(state, filter));
   const listTitle = [
-    translateCount('reports.entryCount', entries.length),
+    getCountText('reports.entryCount', entries.length),
     ...Object.values(useCriterionNames(reportFilter)),
   ]
     .filter(text => text !== null && text !== title)

@@ -8,13 +8,11 @@ import { formatRange } from './formatRange';
 /** The phrases that several parts of a report share. */
 export function useReportText() {
   const { t } = useTranslation();
-  const { formatDate, formatCount } = useFormatter();
+  const { formatDate } = useFormatter();
   return {
     formatRange: range => formatRange(range, formatDate, t),
     describeTotals: totals =>
       t('common.totalsLabel', mapValues(totals, formatHours)),
-    translateCount: (key, count) =>
-      t(key, { count, formattedCount: formatCount(count) }),
     formatBillableShare(totals) {
       const percent = getBillablePercent(totals);
       return percent === null ? null : t('reports.percent', { percent });

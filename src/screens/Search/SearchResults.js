@@ -10,9 +10,9 @@ import { ResultList } from '../../components/common/ResultList';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { EntryRow } from '../../components/entries/EntryRow';
 import { findMatchSpans } from '../../domain/reports/searchEntries';
+import { useCountText } from '../../hooks/useCountText';
 import { SPACING } from '../../theme/metrics';
 import { SummaryCard } from '../Reports/SummaryCard';
-import { useReportText } from '../Reports/useReportText';
 
 // FlashList lays out every item of its data, so a keystroke hands it only the first page.
 const PAGE_SIZE = 100;
@@ -57,7 +57,7 @@ export const SearchResults = memo(function SearchResults({
   result: { query, terms, entries, totals },
   onSearch,
 }) {
-  const { translateCount } = useReportText();
+  const getCountText = useCountText();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const rows = useMemo(() => entries.slice(0, rowCount), [entries, rowCount]);
 
@@ -78,10 +78,7 @@ export const SearchResults = memo(function SearchResults({
           <View aria-live="polite" style={styles.header}>
             <SummaryCard totals={totals} />
             <SectionLabel
-              title={translateCount(
-                'reports.search.matchCount',
-                entries.length,
-              )}
+              title={getCountText('reports.search.matchCount', entries.length)}
             />
           </View>
         ) : null

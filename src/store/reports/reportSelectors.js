@@ -72,19 +72,18 @@ export const selectReportEntries = createSelector(
   months => months.flatMap(entries => sortOldestFirst(entries)),
 );
 
-/** (state, range): the numbers of timers and drafts that the totals of range leave out. */
+/** (state, range): `{ timerCount, draftIds }`, the work that the totals of range leave out. */
 export const selectUncountedWork = createSelector(
   [selectTimers, selectDrafts, selectFilter],
   (timers, drafts, range) => {
     const isInRange = ({ date }) => includesDate(range, date);
-    // A draft with an entryId edits an entry or a timer, and adds no time of its own.
-    const newDrafts = drafts.filter(draft => !draft.entryId);
+    // A draft of another mode edits an entry or a timer, and adds no time of its own.
+    const newDrafts = drafts.filter(draft => draft.mode === 'create');
     return {
       timerCount: timers.filter(isInRange).length,
-      draftCount: newDrafts.filter(isInRange).length,
+      draftIds: newDrafts.filter(isInRange).map(draft => draft.id),
     };
   },
-  STABLE_RESULT,
 );
 
 /** The range from the first saved entry to the last, or null without entries. */

@@ -73,14 +73,14 @@ test('counts the timers and new drafts of the range', () => {
   store.dispatch(saveRecords({ entries: [TIMER] }));
   store.dispatch(
     draftsAdded([
-      { id: 'new', date: TODAY, entryId: null },
-      { id: 'edit', date: TODAY, entryId: 'today' },
-      { id: 'outside', date: '2026-12-31', entryId: null },
+      { id: 'new', date: TODAY, mode: 'create' },
+      { id: 'edit', date: TODAY, mode: 'edit' },
+      { id: 'outside', date: '2026-12-31', mode: 'create' },
     ]),
   );
   expect(selectUncountedWork(store.getState(), JANUARY)).toEqual({
     timerCount: 1,
-    draftCount: 1,
+    draftIds: ['new'],
   });
 });
 
