@@ -9,7 +9,6 @@ import { Provider, useDispatch } from 'react-redux';
 import { ErrorBoundary } from './src/components/app/ErrorBoundary';
 import { StorageGate } from './src/components/app/StorageGate';
 import { DialogHost } from './src/components/common/DialogHost';
-import { ToastHost } from './src/components/common/ToastHost';
 import { DialogProvider } from './src/context/DialogContext';
 import { DictationProvider } from './src/context/DictationContext';
 import { ModalProvider } from './src/context/ModalContext';
@@ -36,7 +35,6 @@ function AppContent() {
           <RootNavigator />
         </DictationProvider>
       </StorageGate>
-      <ToastHost />
       <DialogHost />
     </ErrorBoundary>
   );

@@ -20,6 +20,12 @@ export async function typeEntry(page, text) {
   await pressButton(page, 'Review typed entry');
 }
 
-export function closeSheet(page) {
-  return page.mouse.click(100, 8);
+/** Taps the backdrop once the sheet accepts taps. */
+export async function closeSheet(page) {
+  await page
+    .getByRole('dialog')
+    .getByRole('heading')
+    .first()
+    .click({ trial: true });
+  await page.mouse.click(100, 8);
 }

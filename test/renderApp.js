@@ -13,8 +13,8 @@ import { TODAY } from './harborPractice';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
-// Long enough for a sheet to close.
-const SETTLE_MS = 300;
+// Long enough for one sheet to close and the next to accept taps.
+const SETTLE_MS = 600;
 
 export function advanceTime(durationMs = SETTLE_MS) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -98,5 +98,13 @@ export async function setAppState(appState) {
     ([event]) => event === 'change',
   );
   act(() => listener(appState));
+  await advanceTime();
+}
+
+/** Presses the element that getElement finds twice, 200 ms apart. */
+export async function doubleTap(getElement) {
+  fireEvent.press(getElement());
+  await advanceTime(200);
+  fireEvent.press(getElement());
   await advanceTime();
 }

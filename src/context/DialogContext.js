@@ -9,11 +9,11 @@ export function DialogProvider({ children }) {
   const showDialog = useCallback(
     options =>
       new Promise(resolve => {
-        function answer(isConfirmed) {
+        function resolveDialog(isConfirmed) {
           setDialog(null);
           resolve(isConfirmed);
         }
-        setDialog({ ...options, answer });
+        setDialog({ ...options, resolveDialog });
       }),
     [],
   );

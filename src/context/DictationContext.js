@@ -6,10 +6,13 @@ import {
   useRef,
   useState,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import { textAppended } from '../store/drafts/entryFieldSlice';
 import { selectRecognizerHints } from '../store/drafts/entryParserSelectors';
 import { selectLocale } from '../store/settings/settingsSlice';
 import { useServices } from './ServicesContext';
+import { useToast } from './ToastContext';
 
 const DictationContext = createContext(null);
 
@@ -18,12 +21,15 @@ const DictationContext = createContext(null);
  * is rendered above the tab bar. A modal would end the touch that holds the mic.
  */
 export function DictationProvider({ children }) {
+  const { t } = useTranslation();
   const store = useStore();
+  const showToast = useToast();
   const { transcriber, haptics } = useServices();
   const [session, setSession] = useState(null);
 
   // Touch events can arrive faster than renders, so the controls read the session from a ref.
   const sessionRef = useRef(null);
+  const heardTextRef = useRef('');
 
   const controls = useMemo(() => {
     function updateSession(nextSession) {
@@ -35,10 +41,8 @@ export function DictationProvider({ children }) {
       end: () => updateSession(null),
       start({ isHeld }) {
         if (!sessionRef.current) {
-          updateSession({
-            status: isHeld ? 'held' : 'handsFree',
-            startedAtMs: Date.now(),
-          });
+          updateSession({ status: isHeld ? 'held' : 'handsFree' });
+          heardTextRef.current = '';
           haptics.play('micStart');
           transcriber.start(selectLocale(store.getState()), {
             hints: selectRecognizerHints(store.getState()),
@@ -47,12 +51,12 @@ export function DictationProvider({ children }) {
       },
       continueHandsFree() {
         if (sessionRef.current?.status === 'held') {
-          updateSession({ ...sessionRef.current, status: 'handsFree' });
+          updateSession({ status: 'handsFree' });
         }
       },
       stop() {
         if (sessionRef.current && sessionRef.current.status !== 'finishing') {
-          updateSession({ ...sessionRef.current, status: 'finishing' });
+          updateSession({ status: 'finishing' });
           haptics.play('micStop');
           transcriber.stop();
         }
@@ -62,15 +66,26 @@ export function DictationProvider({ children }) {
           updateSession(null);
           haptics.play('micStop');
           transcriber.cancel();
+          const text = heardTextRef.current;
+          if (text !== '') {
+            showToast({
+              message: t('log.dictation.cancelled'),
+              onAction: () => store.dispatch(textAppended(text)),
+            });
+          }
         }
       },
     };
-  }, [haptics, store, transcriber]);
+  }, [haptics, showToast, store, t, transcriber]);
 
   useEffect(() => {
-    const removeListeners = ['final', 'error'].map(event =>
-      transcriber.addListener(event, controls.end),
-    );
+    const removeListeners = [
+      transcriber.addListener('partial', text => {
+        heardTextRef.current = text;
+      }),
+      transcriber.addListener('final', controls.end),
+      transcriber.addListener('error', controls.end),
+    ];
     return () => {
       removeListeners.forEach(removeListener => removeListener());
       controls.cancel();
@@ -84,7 +99,7 @@ export function DictationProvider({ children }) {
   return <DictationContext value={dictation}>{children}</DictationContext>;
 }
 
-/** session is null, or `{ status, startedAtMs }` with status 'held', 'handsFree' or 'finishing'. */
+/** session is null, or `{ status }` with status 'held', 'handsFree' or 'finishing'. */
 export function useDictation() {
   return useContext(DictationContext);
 }

@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { useToast } from '../context/ToastContext';
 import { getEntryFields } from '../domain/entries/draft';
-import { isTimer, MAX_TIMER_COUNT } from '../domain/timers/timer';
+import { isTimer } from '../domain/timers/timer';
 import { selectEntry } from '../store/entries/entrySelectors';
 import { changeEntry, restoreEntry } from '../store/entries/entryThunks';
 import { selectToday } from '../store/device/deviceSlice';
 import { reviewEntry, reviewNewEntry } from '../store/review/openReview';
 import { startTimer, stopTimer } from '../store/timers/timerThunks';
-import { useSavedFeedback } from './useSavedFeedback';
+import { useEntryFeedback } from './useEntryFeedback';
 
 /** What a user can do to an entry or a timer, each with its feedback. */
 export function useEntryActions() {
   const { t } = useTranslation();
   const { dispatch, getState } = useStore();
   const showToast = useToast();
-  const confirmSaved = useSavedFeedback();
+  const feedback = useEntryFeedback();
 
   return useMemo(
     () => ({
@@ -53,14 +53,9 @@ export function useEntryActions() {
 
       /** Starts a timer today with the project, narrative and billable status of entry. */
       startTimerFrom({ projectId, narrative, billable }) {
-        const isStarted = dispatch(
-          startTimer({ projectId, narrative, billable }),
+        feedback.showTimerResult(
+          dispatch(startTimer({ projectId, narrative, billable })),
         );
-        showToast({
-          message: isStarted
-            ? t('log.timerStarted')
-            : t('log.timerLimit', { maxCount: MAX_TIMER_COUNT }),
-        });
       },
 
       stopTimer(timer) {
@@ -71,10 +66,10 @@ export function useEntryActions() {
             onAction: () =>
               dispatch(reviewEntry(selectEntry(getState(), timer.id))),
           };
-          confirmSaved({ date: timer.date, durationMin }, editAction);
+          feedback.showSaved({ date: timer.date, durationMin }, editAction);
         }
       },
     }),
-    [confirmSaved, dispatch, getState, showToast, t],
+    [dispatch, feedback, getState, showToast, t],
   );
 }

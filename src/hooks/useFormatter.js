@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { addCalendarDays } from '../domain/dates/calendarDate';
+import { addCalendarDays, isCurrentYear } from '../domain/dates/calendarDate';
 import { createFormatter } from '../locales/createFormatter';
 import { selectToday } from '../store/device/deviceSlice';
 import { selectLocale } from '../store/settings/settingsSlice';
@@ -23,8 +23,11 @@ export function useFormatter() {
       if (date === addCalendarDays(today, -1)) {
         return t('common.yesterday');
       }
-      const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-      return formatter.formatDate(date, isCurrentYear ? 'medium' : 'full');
+
+      return formatter.formatDate(
+        date,
+        isCurrentYear(date, today) ? 'medium' : 'full',
+      );
     }
 
     return { ...formatter, formatDay };

@@ -10,11 +10,18 @@ import { selectTriggerWords } from '../store/triggerWords/triggerWordSelectors';
  * Expands trigger words in a TextInput and suggests completions at its cursor.
  * onChange receives the next `{ text, expandedSpans }`.
  */
-export function useShorthandInput({ text, expandedSpans, onChange }) {
+export function useShorthandInput({
+  text,
+  expandedSpans,
+  startsAtEnd = false,
+  onChange,
+}) {
   const store = useStore();
   const triggerWords = useSelector(selectTriggerWords);
   const [reportedCursorIndex, setReportedCursorIndex] = useState(Infinity);
-  const [selection, setSelection] = useState(undefined);
+  const [selection, setSelection] = useState(
+    startsAtEnd ? { start: text.length, end: text.length } : undefined,
+  );
   const staleCursorIndexRef = useRef(null);
   const cursorIndex = Math.min(reportedCursorIndex, text.length);
 

@@ -4,9 +4,10 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { ToastHost } from '../components/common/ToastHost';
 import { useDictation } from '../context/DictationContext';
 import { useTheme } from '../context/ThemeContext';
 import { ListeningPanel } from '../screens/Log/ListeningPanel';
@@ -32,6 +33,10 @@ const ROUTES = {
   ...SYNC_ROUTES,
   ...SETTINGS_ROUTES,
 };
+
+// A toast clears the tab bar or a screen's footer, and on Log also the entry field.
+const TOAST_OFFSET = 76;
+const LOG_TOAST_OFFSET = 146;
 
 const SCREEN_OPTIONS = { headerShown: false };
 
@@ -61,11 +66,16 @@ export function RootNavigator() {
     state => selectSettings(state).hasSeenWelcome,
   );
 
+  const [isOnLog, setIsOnLog] = useState(hasSeenWelcome);
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
       onReady={handleReady}
+      onStateChange={() =>
+        setIsOnLog(navigationRef.getCurrentRoute().name === 'Log')
+      }
     >
       {/* Screen readers must not reach the screens under the listening panel. */}
       <View
@@ -82,6 +92,7 @@ export function RootNavigator() {
           ))}
         </Stack.Navigator>
       </View>
+      <ToastHost bottomOffset={isOnLog ? LOG_TOAST_OFFSET : TOAST_OFFSET} />
       <ListeningPanel />
       <ReviewSheet />
     </NavigationContainer>

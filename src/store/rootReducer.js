@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { calculationsReducer } from './calculations/calculationsSlice';
 import { deviceReducer } from './device/deviceSlice';
 import { draftsReducer } from './drafts/draftsSlice';
+import { entryFieldReducer } from './drafts/entryFieldSlice';
 import { storageErased, storageReducer } from './persistence/storageSlice';
 import { recordsReducer } from './records/recordsReducer';
 import { reviewReducer } from './review/reviewSlice';
@@ -12,6 +13,7 @@ import { syncReducer } from './sync/syncSlice';
 const combinedReducer = combineReducers({
   records: recordsReducer,
   drafts: draftsReducer,
+  entryField: entryFieldReducer,
   calculations: calculationsReducer,
   settings: settingsReducer,
   sync: syncReducer,

@@ -26,7 +26,8 @@ export function Button({
   const { content, background } = BUTTON_COLORS[variant];
   return (
     <Touchable
-      isDisabled={isDisabled || isBusy}
+      isDisabled={isDisabled}
+      disabled={isDisabled || isBusy}
       aria-busy={isBusy}
       style={[
         styles.button,

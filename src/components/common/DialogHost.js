@@ -7,12 +7,12 @@ export function DialogHost() {
   if (!dialog) {
     return null;
   }
-  const { answer, ...dialogProps } = dialog;
+  const { resolveDialog, ...dialogProps } = dialog;
   return (
     <Dialog
       {...dialogProps}
-      onConfirm={() => answer(true)}
-      onCancel={() => answer(false)}
+      onConfirm={() => resolveDialog(true)}
+      onCancel={() => resolveDialog(false)}
     />
   );
 }

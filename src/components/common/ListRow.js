@@ -19,6 +19,9 @@ export function ListRow({
   titleColor = 'text',
   subtitle,
   value,
+  valueVariant = 'body',
+  valueColor = 'textSecondary',
+
   trailing,
   onPress,
   style,
@@ -30,8 +33,6 @@ export function ListRow({
   const chevron = onPress && (
     <ChevronRight size={18} color={colors.textSecondary} />
   );
-  const valueColor = titleColor === 'textSecondary' ? 'text' : 'textSecondary';
-  const valueVariant = titleColor === 'textSecondary' ? 'bodyMedium' : 'body';
 
   return (
     <Container
@@ -68,7 +69,15 @@ export function ListRow({
 
 /** A muted label with a prominent value, as for the inputs of the calculator. */
 export function ValueRow(props) {
-  return <ListRow titleVariant="body" titleColor="textSecondary" {...props} />;
+  return (
+    <ListRow
+      titleVariant="body"
+      titleColor="textSecondary"
+      valueVariant="bodyMedium"
+      valueColor="text"
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -7,8 +7,10 @@ import {
   useModalCount,
   useModalRegistration,
 } from '../../context/ModalContext';
+import { SheetEditsContext } from '../../context/SheetEditsContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useIsTapReady } from '../../hooks/useIsTapReady';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useStyles } from '../../hooks/useStyles';
 import { MAX_COLUMN_WIDTH, RADII } from '../../theme/metrics';
@@ -21,6 +23,7 @@ const IOS_DISMISS_MS = 50;
 function ControlledSheet({
   isOpen,
   onClose,
+  contentKey,
   hasUnsavedChanges = false,
   children,
 }) {
@@ -33,6 +36,8 @@ function ControlledSheet({
   const [isPresented, setIsPresented] = useState(false);
   const modalCount = useModalCount();
   useModalRegistration(isPresented);
+  const isTapReady = useIsTapReady(`${isPresented} ${contentKey}`);
+  const [hasPageEdits, setHasPageEdits] = useState(false);
 
   // The sheet keeps showing its last content while it slides away.
   const contentRef = useRef(null);
@@ -51,12 +56,13 @@ function ControlledSheet({
   }, [isOpen, isPresented, modalCount]);
 
   const handleRequestClose = useStableCallback(() => {
-    if (hasUnsavedChanges) {
+    const needsConfirmation = hasUnsavedChanges || hasPageEdits;
+    if (isTapReady && needsConfirmation) {
       confirmDiscard().then(
         isConfirmed => isConfirmed && sheetRef.current.hide(),
       );
     }
-    return !hasUnsavedChanges;
+    return isTapReady && !needsConfirmation;
   });
 
   const handleDismissed = useStableCallback(() => {
@@ -85,10 +91,14 @@ function ControlledSheet({
           ? () => setTimeout(handleDismissed, IOS_DISMISS_MS)
           : handleDismissed
       }
-      ExtraOverlayComponent={<ToastHost isAtTop />}
+      ExtraOverlayComponent={<ToastHost />}
     >
-      <View style={[styles.content, !isOpen && styles.closing]}>
-        {contentRef.current}
+      <View
+        style={[styles.content, !(isOpen && isTapReady) && styles.blocking]}
+      >
+        <SheetEditsContext value={setHasPageEdits}>
+          {contentRef.current}
+        </SheetEditsContext>
       </View>
       <DialogHost />
     </ActionSheet>
@@ -100,7 +110,8 @@ function ControlledSheet({
  * the sheet has closed, whether the user dismissed it or isOpen became false;
  * it must set isOpen to false. iOS presents one modal at a time, so a sheet
  * waits for other modals to close, hosts its own dialogs, and navigates only
- * from onClose.
+ * from onClose. It ignores the second tap of a double tap after it opens and
+ * after contentKey changes.
  */
 export function Sheet(props) {
   return (
@@ -126,5 +137,5 @@ const createStyles = ({ colors }) =>
       backgroundColor: colors.border,
     },
     content: { flexShrink: 1 },
-    closing: { pointerEvents: 'none' },
+    blocking: { pointerEvents: 'box-only' },
   });

@@ -7,11 +7,8 @@ import { MIN_TARGET_SIZE, RADII, SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-// Clears the tab bar and the entry field above it.
-const BOTTOM_OFFSET = 146;
-
-/** Renders the toast that useToast opened. */
-export function ToastHost({ isAtTop = false }) {
+/** Renders the toast that useToast opened: bottomOffset above the safe area, or at the top without one. */
+export function ToastHost({ bottomOffset }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -26,9 +23,10 @@ export function ToastHost({ isAtTop = false }) {
     toast.onAction();
   }
 
-  const position = isAtTop
-    ? { top: insets.top + 8 }
-    : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const position =
+    bottomOffset === undefined
+      ? { top: insets.top + 8 }
+      : { bottom: insets.bottom + bottomOffset };
   return (
     <View style={[styles.container, position]}>
       <View style={styles.toast}>

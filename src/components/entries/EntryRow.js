@@ -17,7 +17,7 @@ import { SwipeRow } from '../common/SwipeRow';
 import { ClientAvatar } from '../projects/ClientAvatar';
 import { HighlightedText } from './HighlightedText';
 
-function useSwipeActions(entry) {
+function useEntryRowActions(entry) {
   const { t } = useTranslation();
   const actions = useEntryActions();
   const createAction = (name, icon, tone, runAction) => ({
@@ -43,7 +43,6 @@ function useSwipeActions(entry) {
             'primary',
             actions.toggleBillable,
           ),
-
       createAction('continue', Play, 'success', actions.startTimerFrom),
     ],
     rightActions: [
@@ -68,7 +67,7 @@ export const EntryRow = memo(function EntryRow({
   const { formatDay } = useFormatter();
   const { isStacked } = useLayout();
   const { project, client } = useProjectWithClient(entry.projectId);
-  const swipeActions = useSwipeActions(entry);
+  const rowActions = useEntryRowActions(entry);
 
   const title = heading === 'date' ? formatDay(entry.date) : project?.name;
   const dateLine = heading === 'projectAndDate' ? formatDay(entry.date) : null;
@@ -111,7 +110,7 @@ export const EntryRow = memo(function EntryRow({
       itemId={entry.id}
       label={label}
       style={[styles.row, !isCompact && styles.topAligned]}
-      {...swipeActions}
+      {...rowActions}
     >
       {heading !== 'date' && !isStacked && <ClientAvatar client={client} />}
       <View style={styles.content}>

@@ -38,14 +38,14 @@ function createHighlight(tone) {
   return { color: tone.text, backgroundColor: tone.background };
 }
 
-const createStyles = ({ tones }) =>
+const createStyles = ({ colors, tones }) =>
   StyleSheet.create({
     highlight: { fontFamily: FONTS.semiBold, borderRadius: 6 },
     duration: createHighlight(tones.primary),
     timer: createHighlight(tones.primary),
     project: createHighlight(tones.project),
     date: createHighlight(tones.warning),
-    billable: createHighlight(tones.success),
+    billable: createHighlight({ ...tones.neutral, text: colors.text }),
     trigger: createHighlight(tones.success),
     match: createHighlight(tones.warning),
   });

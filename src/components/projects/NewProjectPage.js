@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useSheetEdits } from '../../context/SheetEditsContext';
 import { validateProjectForm } from '../../domain/projects/projectForm';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import {
@@ -28,6 +29,7 @@ export function NewProjectPage({
     defaultValues: { name: initialName, clientName: initialClientName },
     validate: values => validateProjectForm(values, { clients, projects }),
   });
+  useSheetEdits(formState.isDirty);
   const submitForm = handleSubmit(values =>
     onCreate(dispatch(saveProjectForm(values))),
   );

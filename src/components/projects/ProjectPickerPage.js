@@ -1,14 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { searchProjects } from '../../domain/projects/searchProjects';
 import { useProjectWithClient } from '../../hooks/useProjectWithClient';
 import { selectProjectSearchTextById } from '../../store/projects/projectSelectors';
 import { selectOpenProjectsByRecency } from '../../store/projects/selectRecentProjects';
-import { AppText } from '../common/AppText';
+
 import { Divider } from '../common/Divider';
+import { EmptyListText } from '../common/EmptyListText';
 import { ListRow } from '../common/ListRow';
 import { OptionRow } from '../common/OptionRow';
 import { SheetList } from '../common/SheetList';
@@ -83,13 +83,11 @@ export function ProjectPickerPage({
           </>
         }
         ListEmptyComponent={
-          <AppText color="textSecondary" isCentered style={styles.empty}>
+          <EmptyListText>
             {t(name ? 'review.picker.noMatches' : 'review.picker.noProjects')}
-          </AppText>
+          </EmptyListText>
         }
       />
     </SheetPage>
   );
 }
-
-const styles = StyleSheet.create({ empty: { padding: 32 } });

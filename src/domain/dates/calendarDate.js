@@ -76,3 +76,7 @@ export function listWeekDates(weekStart) {
 export function getMonthKey(date) {
   return date.slice(0, 7);
 }
+
+export function isCurrentYear(date, today) {
+  return date.slice(0, 4) === today.slice(0, 4);
+}

@@ -11,6 +11,7 @@
 import pick from 'lodash-es/pick';
 import { validateEntry, validateProject } from '../records/validation';
 import { getNameKey } from '../text/normalizeText';
+import { getWholeMinutes } from './draftChanges';
 import { protectTriggerWords } from './draftNarrative';
 
 const EDITABLE_FIELDS = [
@@ -31,6 +32,12 @@ const FIELD_BY_WARNING_CODE = {
   inputTooLong: 'narrative',
 };
 
+const FIELD_BY_PARSER_NAME = {
+  project: 'projectId',
+  duration: 'durationMin',
+  date: 'date',
+};
+
 const BLANK_DRAFT = {
   mode: 'create',
   entryId: null,
@@ -41,6 +48,7 @@ const BLANK_DRAFT = {
   clientId: null,
   candidateProjectIds: [],
   unmatchedName: null,
+  narrativeWithoutName: null,
   shouldRememberName: false,
   date: null,
   durationMin: null,
@@ -76,7 +84,15 @@ export function getParsedFields(parsedDraft, inputText) {
       start: span.start - start,
       end: span.end - start,
     }));
-  return { ...parsedDraft, sourceText: inputText.slice(start, end), spans };
+  const uncertainFields = parsedDraft.uncertainFields.map(
+    name => FIELD_BY_PARSER_NAME[name],
+  );
+  return {
+    ...parsedDraft,
+    uncertainFields,
+    sourceText: inputText.slice(start, end),
+    spans,
+  };
 }
 
 /** Returns the draft fields that copy entry. */
@@ -87,8 +103,21 @@ export function getEntryFields(entry) {
   };
 }
 
+function listEditedFields(draft) {
+  return EDITABLE_FIELDS.filter(field => draft[field] !== draft.initial[field]);
+}
+
 export function isDraftEdited(draft) {
-  return EDITABLE_FIELDS.some(field => draft[field] !== draft.initial[field]);
+  return listEditedFields(draft).length > 0;
+}
+
+/** Returns targetDraft with the edits that the user made in sourceDraft. */
+export function copyEdits(sourceDraft, targetDraft) {
+  const draft = {
+    ...targetDraft,
+    ...pick(sourceDraft, listEditedFields(sourceDraft)),
+  };
+  return { ...draft, expandedSpans: protectTriggerWords(draft.narrative) };
 }
 
 /** True when the draft holds words or edits that the user would have to enter again. */
@@ -101,7 +130,7 @@ export function validateTimerDraft(draft, project) {
   return validateEntry({
     ...draft,
     projectId: project?.id,
-    durationMin: Math.ceil(draft.durationMin ?? 0),
+    durationMin: getWholeMinutes(draft),
   });
 }
 
@@ -122,12 +151,18 @@ export function listOpenWarnings(draft) {
   });
 }
 
-/** True while a field that the parser filled with low confidence is unchanged. */
-export function isFieldUncertain(draft, parserField, draftField) {
-  return (
-    draft.uncertainFields.includes(parserField) &&
-    draft[draftField] === draft.initial[draftField]
-  );
+/** Returns the fields that change when the user chooses a project. An unmatched name then leaves an unedited narrative. */
+export function getProjectChanges(draft, projectId) {
+  const { narrativeWithoutName: narrative } = draft;
+  if (narrative === null || draft.narrative !== draft.initial.narrative) {
+    return { projectId };
+  }
+  return {
+    projectId,
+    narrative,
+    expandedSpans: protectTriggerWords(narrative),
+    initial: { ...draft.initial, narrative },
+  };
 }
 
 /** True when the draft's unmatched name would be a new and valid alias of project. */
@@ -135,8 +170,8 @@ export function canRememberName({ unmatchedName }, project) {
   if (!unmatchedName || !project) {
     return false;
   }
-  const isKnown = [project.name, ...project.aliases].some(
-    name => getNameKey(name) === getNameKey(unmatchedName),
+  const isKnown = [project.name, ...project.aliases].some(name =>
+    ` ${getNameKey(name)} `.includes(` ${getNameKey(unmatchedName)} `),
   );
   return (
     !isKnown &&

@@ -1,14 +1,20 @@
 import { findTriggerWords } from '../triggerWords/findTriggerWords';
-import { insertExpansion } from '../triggerWords/inlineExpansion';
 import { getTriggerDefaults } from '../triggerWords/triggerDefaults';
+import { insertExpansion } from '../triggerWords/inlineExpansion';
 import { roundUpDuration } from './hours';
 
-/** Returns spans that keep each `;word` of an already expanded narrative from expanding. */
+const WORD_WITHOUT_DEFAULTS = {
+  defaultBillable: null,
+  defaultDurationMin: null,
+};
+const TASK_SEPARATOR = '; ';
+
+/** Marks each `;word` of an already expanded narrative as expanded, so that expansion is never recursive. */
 export function protectTriggerWords(narrative) {
   return findTriggerWords(narrative, [], new Map()).map(({ start, end }) => ({
     start,
     end,
-    triggerWord: {},
+    triggerWord: WORD_WITHOUT_DEFAULTS,
   }));
 }
 
@@ -20,32 +26,35 @@ export function getNarrativeChanges(
 ) {
   const { triggerBillable, defaultDurationMin } =
     getTriggerDefaults(expandedSpans);
+  const changes = {
+    narrative: text,
+    expandedSpans,
+    triggerBillable: triggerBillable ?? draft.initial.triggerBillable,
+  };
   const usesDefaultDuration =
     draft.durationMin === null &&
     defaultDurationMin !== null &&
     !draft.startsTimer;
-  return {
-    narrative: text,
-    expandedSpans,
-    triggerBillable: triggerBillable ?? draft.initial.triggerBillable,
-    durationMin: usesDefaultDuration
-      ? roundUpDuration(defaultDurationMin, roundingMin)
-      : draft.durationMin,
-  };
+  return usesDefaultDuration
+    ? {
+        ...changes,
+        durationMin: roundUpDuration(defaultDurationMin, roundingMin),
+      }
+    : changes;
 }
 
-/** Inserts a template. The first one opens the narrative, as in "Prepare for …"; a later one adds a task. */
+/**
+ * Inserts a template and a space. The first template opens the narrative, as in
+ * "Prepare for …"; a later one adds a task at its end.
+ * @returns {{ text, expandedSpans }}
+ */
 export function insertTemplate({ narrative, expandedSpans }, triggerWord) {
-  if (expandedSpans.length === 0) {
-    return insertExpansion(
-      { text: ` ${narrative}`, expandedSpans },
-      { start: 0, end: 0, triggerWord },
-    );
-  }
-  const text = `${narrative.trimEnd()};  `;
-  const index = text.length - 1;
+  const isFirst = expandedSpans.length === 0;
+  const textBefore = isFirst ? '' : narrative.trimEnd() + TASK_SEPARATOR;
+  const textAfter = isFirst ? narrative : '';
+  const index = textBefore.length;
   return insertExpansion(
-    { text, expandedSpans },
+    { text: `${textBefore} ${textAfter}`, expandedSpans },
     { start: index, end: index, triggerWord },
   );
 }

@@ -19,12 +19,16 @@ import { useShorthandInput } from '../../hooks/useShorthandInput';
 import { useStyles } from '../../hooks/useStyles';
 import { translateError } from '../../locales/translateError';
 import { selectIsMicrophoneDisabled } from '../../store/device/deviceSlice';
+import {
+  entryFieldChanged,
+  entryFieldCleared,
+  selectEntryField,
+} from '../../store/drafts/entryFieldSlice';
 import { reviewFieldText } from '../../store/review/reviewInput';
 import { MicButton } from './MicButton';
 import { useDictationResult } from './useDictationResult';
 import { useMicGesture } from './useMicGesture';
 
-const EMPTY_FIELD = { text: '', expandedSpans: [] };
 const PREFIXES = { project: '@', time: '#', template: ';' };
 
 /** Types the three characters that a phone's letter keyboard hides. */
@@ -56,27 +60,23 @@ export function Composer({ date }) {
   const dispatch = useDispatch();
   const isMicrophoneDisabled = useSelector(selectIsMicrophoneDisabled);
   const micGestureProps = useMicGesture();
-  const [field, setField] = useState(EMPTY_FIELD);
+  const field = useSelector(selectEntryField);
   const [isFocused, setIsFocused] = useState(false);
   const { inputProps, suggestions, selectSuggestion, insertPrefix } =
     useShorthandInput({
       ...field,
-      onChange: setField,
+      onChange: nextField => dispatch(entryFieldChanged(nextField)),
     });
   const hasText = field.text.trim() !== '';
   const lengthError = checkTypedInput(field.text);
 
-  useDictationResult({
-    date,
-    onTextKept: text =>
-      setField({ ...field, text: hasText ? `${field.text} ${text}` : text }),
-  });
+  useDictationResult(date);
 
   function submitEntry() {
     if (hasText && !lengthError) {
       Keyboard.dismiss();
       dispatch(reviewFieldText({ ...field, defaultDate: date }));
-      setField(EMPTY_FIELD);
+      dispatch(entryFieldCleared());
     }
   }
 

@@ -8,20 +8,20 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { Touchable } from '../../components/common/Touchable';
 import { formatMinutesAsHours } from '../../domain/entries/hours';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useProjectWithClient } from '../../hooks/useProjectWithClient';
-import {
-  reviewOpened,
-  selectWaitingDrafts,
-} from '../../store/review/reviewSlice';
+import { reviewWaitingDrafts } from '../../store/review/openReview';
+import { selectWaitingDrafts } from '../../store/review/reviewSlice';
 
 function DraftRow({ draft }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { formatDay } = useFormatter();
   const { project } = useProjectWithClient(draft.projectId);
   return (
     <Touchable
       accessibilityHint={t('log.reviewHint')}
-      onPress={() => dispatch(reviewOpened([draft.id]))}
+      onPress={() => dispatch(reviewWaitingDrafts(draft.id))}
       style={styles.row}
     >
       <IconTile icon={FilePenLine} tone="warning" />
@@ -30,7 +30,7 @@ function DraftRow({ draft }) {
           {project?.name ?? t('log.noProject')}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {draft.narrative || t('log.noNarrative')}
+          {`${formatDay(draft.date)} · ${draft.narrative || t('log.noNarrative')}`}
         </AppText>
       </View>
       {draft.durationMin > 0 && (

@@ -1,31 +1,29 @@
 import Check from 'lucide-react-native/icons/check';
 import Mic from 'lucide-react-native/icons/mic';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Dot } from '../../components/common/Dot';
+import { TapGuard } from '../../components/common/TapGuard';
 import { useDictation } from '../../context/DictationContext';
-import { formatClock, toRunning } from '../../domain/timers/timer';
-import { useElapsedMs } from '../../hooks/useElapsedMs';
 import { useStyles } from '../../hooks/useStyles';
 import { COLUMN_STYLE, MIN_TARGET_SIZE, RADII } from '../../theme/metrics';
 import { LevelMeter } from './LevelMeter';
 import { LiveTranscript } from './LiveTranscript';
 import { MicButton } from './MicButton';
 
-// The finish button appears under the finger, so a double tap on the mic must not reach it.
-const MIN_SESSION_MS = 500;
-
-function SessionClock({ startedAtMs }) {
-  const elapsedMs = useElapsedMs(
-    useMemo(() => toRunning(0, startedAtMs), [startedAtMs]),
-  );
+function SessionClock() {
+  const [elapsedSeconds, addSecond] = useReducer(seconds => seconds + 1, 0);
+  useEffect(() => {
+    const intervalId = setInterval(addSecond, 1000);
+    return () => clearInterval(intervalId);
+  }, []);
   return (
     <AppText variant="captionBold" color="textSecondary" isTabular>
-      {formatClock(elapsedMs).replace(/^0:0?/, '')}
+      {`${Math.floor(elapsedSeconds / 60)}:${String(elapsedSeconds % 60).padStart(2, '0')}`}
     </AppText>
   );
 }
@@ -34,7 +32,7 @@ function ActivePanel({ session, stop, cancel }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { status, startedAtMs } = session;
+  const { status } = session;
   const isHandsFree = status === 'handsFree';
 
   // Back finishes the dictation, because cancelling would lose its words.
@@ -65,7 +63,7 @@ function ActivePanel({ session, stop, cancel }) {
           >
             {t('log.dictation.listening')}
           </AppText>
-          <SessionClock startedAtMs={startedAtMs} />
+          <SessionClock />
         </View>
         <LiveTranscript />
         <View>
@@ -76,15 +74,13 @@ function ActivePanel({ session, stop, cancel }) {
                 {t(`log.dictation.hints.${status}`)}
               </AppText>
             </View>
-            <View style={styles.halo}>
+            <TapGuard resetKey={status} style={styles.halo}>
               <MicButton
                 icon={isHandsFree ? Check : Mic}
                 label={t('log.dictation.finish')}
-                onPress={() =>
-                  Date.now() - startedAtMs > MIN_SESSION_MS && stop()
-                }
+                onPress={stop}
               />
-            </View>
+            </TapGuard>
           </View>
           <View style={styles.cancelRow}>
             {isHandsFree && (

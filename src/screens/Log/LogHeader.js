@@ -11,6 +11,7 @@ import { DatePickerDialog } from '../../components/common/DatePickerDialog';
 import { IconButton } from '../../components/common/IconButton';
 import { Touchable } from '../../components/common/Touchable';
 import { SyncBadge } from '../../components/sync/SyncBadge';
+import { isCurrentYear } from '../../domain/dates/calendarDate';
 import { useFormatter } from '../../hooks/useFormatter';
 import { selectToday } from '../../store/device/deviceSlice';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme/metrics';
@@ -22,12 +23,11 @@ export function LogHeader({ date, onSelectDate }) {
   const today = useSelector(selectToday);
   const [isPickingDate, setIsPickingDate] = useState(false);
   const isToday = date === today;
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
 
   return (
     <View style={styles.header}>
       <AppText variant="label" color="textSecondary" numberOfLines={1}>
-        {formatDate(date, isCurrentYear ? 'long' : 'full')}
+        {formatDate(date, isCurrentYear(date, today) ? 'long' : 'full')}
       </AppText>
       <View style={styles.row}>
         <Touchable

@@ -22,7 +22,9 @@ export function LogLinks() {
             icon={Briefcase}
             title={t('log.addProjects')}
             subtitle={t('log.addProjectsDetail')}
-            onPress={() => navigation.navigate('ProjectEdit')}
+            onPress={() =>
+              navigation.navigate('ProjectEdit', { returnsAfterSave: true })
+            }
           />
         </RowGroup>
       )}

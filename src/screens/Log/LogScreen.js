@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { MicrophoneNotice } from '../../components/app/MicrophoneNotice';
 import { CardRow } from '../../components/common/CardRow';
 import { Screen } from '../../components/common/Screen';
 import { VirtualList } from '../../components/common/VirtualList';
@@ -15,7 +16,6 @@ import { DraftList } from './DraftList';
 import { EmptyDay } from './EmptyDay';
 import { LogHeader } from './LogHeader';
 import { LogLinks } from './LogLinks';
-import { MicrophoneNotice } from './MicrophoneNotice';
 import { TimerList } from './TimerList';
 import { WeekStrip } from './WeekStrip';
 
@@ -23,9 +23,13 @@ export function LogScreen() {
   const today = useSelector(selectToday);
 
   // A chosen day lasts until midnight; then Log shows the new day.
-  const [choice, setChoice] = useState({ date: today, chosenOn: today });
-  const date = choice.chosenOn === today ? choice.date : today;
-  const selectDate = nextDate => setChoice({ date: nextDate, chosenOn: today });
+  const [dateSelection, setDateSelection] = useState({
+    date: today,
+    selectedOn: today,
+  });
+  const date = dateSelection.selectedOn === today ? dateSelection.date : today;
+  const selectDate = nextDate =>
+    setDateSelection({ date: nextDate, selectedOn: today });
 
   const entries = useSelector(state => selectEntriesOnDate(state, date));
 

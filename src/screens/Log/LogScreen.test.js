@@ -9,6 +9,7 @@ import {
   advanceTime,
   press,
   renderApp,
+  restartApp,
   runRowAction,
   setAppState,
   typeText,
@@ -134,6 +135,13 @@ describe('the entry field', () => {
     });
     await press('@ Project');
     expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('Prepare for @');
+  });
+
+  test('keeps its text when the app is killed', async () => {
+    const app = await renderApp();
+    await typeText(FIELD, 'Draft answer');
+    await restartApp(app);
+    expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('Draft answer');
   });
 
   test('completes a project name from a suggestion', async () => {

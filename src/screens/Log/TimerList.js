@@ -2,6 +2,7 @@ import maxBy from 'lodash-es/maxBy';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Notice } from '../../components/common/Notice';
+import { TapGuard } from '../../components/common/TapGuard';
 import { TimerCard } from '../../components/entries/TimerCard';
 import { selectTimers } from '../../store/entries/entrySelectors';
 import { pauseTimer } from '../../store/timers/timerThunks';
@@ -35,7 +36,9 @@ export function TimerList() {
     <>
       {billingTimers.length > 1 && <OverlapNotice timers={billingTimers} />}
       {timers.map(timer => (
-        <TimerCard key={timer.id} timer={timer} />
+        <TapGuard key={timer.id} resetKey={timers.length}>
+          <TimerCard timer={timer} />
+        </TapGuard>
       ))}
     </>
   );

@@ -159,3 +159,10 @@ test('disables the mic without an on-device recognizer', async () => {
   });
   expect(getMic()).toBeDisabled();
 });
+
+test('undoing a cancel puts the words in the text field', async () => {
+  await holdMic(await renderApp(), DICTATION);
+  await fireMicEvent('pressMove', { nativeEvent: { pageX: 200 } });
+  await press('Undo');
+  expect(screen.getByLabelText('Type an entry…')).toHaveDisplayValue(DICTATION);
+});

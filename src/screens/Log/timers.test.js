@@ -7,6 +7,7 @@ import {
 import { dictate, listLiveEntries, typeEntry } from '../../../test/logActions';
 import {
   advanceTime,
+  doubleTap,
   press,
   renderApp,
   runRowAction,
@@ -74,7 +75,7 @@ test('keeps running while its narrative is edited', async () => {
 test('comes back under a new id when Discard is undone', async () => {
   const app = await renderWithEntries([createTimer()]);
   await press(/Review notice/);
-  await press('Discard');
+  await press('Discard timer');
   await press('Undo');
   expect(listLiveEntries(app)).toMatchObject([
     { state: 'running', id: expect.not.stringMatching(/^entry$/) },
@@ -131,4 +132,16 @@ test('resuming a long timer closes the review of its earlier duration', async ()
   act(() => store.dispatch(resumeTimer('entry')));
   await advanceTime();
   expect(store.getState().drafts).toEqual({});
+});
+
+test('a double tap on Stop stops one timer', async () => {
+  const app = await renderWithEntries([
+    createTimer({ id: 'first' }),
+    createTimer({ id: 'second' }),
+  ]);
+  await doubleTap(() => screen.getAllByRole('button', { name: /^Stop/ })[0]);
+  expect(listLiveEntries(app).map(entry => entry.state)).toEqual([
+    'saved',
+    'running',
+  ]);
 });

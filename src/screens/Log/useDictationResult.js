@@ -5,11 +5,12 @@ import { useToast } from '../../context/ToastContext';
 import { checkTypedInput } from '../../domain/records/validation';
 import { useTranscriberEvent } from '../../hooks/useTranscriberEvent';
 import { checkMicrophone } from '../../store/device/deviceThunks';
+import { textAppended } from '../../store/drafts/entryFieldSlice';
 import { reviewTranscript } from '../../store/review/reviewInput';
 import { selectLocale } from '../../store/settings/settingsSlice';
 
-/** Opens Review with each finished dictation. The words of one that failed go to onTextKept. */
-export function useDictationResult({ date, onTextKept }) {
+/** Opens Review with each finished dictation. The words of one that failed go to the entry field. */
+export function useDictationResult(date) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -20,7 +21,7 @@ export function useDictationResult({ date, onTextKept }) {
     if (text.trim() === '') {
       showToast({ message: t('log.dictation.nothingHeard') });
     } else if (checkTypedInput(text)) {
-      onTextKept(text);
+      dispatch(textAppended(text));
     } else {
       dispatch(reviewTranscript({ text, defaultDate: date }));
     }
@@ -28,7 +29,7 @@ export function useDictationResult({ date, onTextKept }) {
 
   useTranscriberEvent('error', ({ code, text }) => {
     if (text !== '') {
-      onTextKept(text);
+      dispatch(textAppended(text));
     }
     const message = [
       t(`log.dictation.errors.${code}`),

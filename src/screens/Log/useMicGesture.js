@@ -1,11 +1,9 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { useDialog } from '../../context/DialogContext';
+import { useSelector } from 'react-redux';
 import { useDictation } from '../../context/DictationContext';
+import { useMicrophoneRequest } from '../../hooks/useMicrophoneRequest';
 import { selectMicrophoneStatus } from '../../store/device/deviceSlice';
-import { requestMicrophone } from '../../store/device/deviceThunks';
 
 const MAX_TAP_DURATION_MS = 400;
 const CANCEL_DISTANCE = 90;
@@ -20,9 +18,7 @@ const UNLIMITED_RETENTION = {
 
 /** Returns the mic's Pressable props: hold to talk, tap to talk hands-free, slide left to cancel. */
 export function useMicGesture() {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const showDialog = useDialog();
+  const requestMicrophone = useMicrophoneRequest();
   const dictation = useDictation();
   const isGranted = useSelector(selectMicrophoneStatus) === 'granted';
   const touchRef = useRef(null);
@@ -33,12 +29,7 @@ export function useMicGesture() {
   }
 
   async function requestPermissionAndStart() {
-    const isConfirmed = await showDialog({
-      title: t('log.microphone.requestTitle'),
-      message: t('log.microphone.requestMessage'),
-      confirmLabel: t('log.microphone.continue'),
-    });
-    if (isConfirmed && (await dispatch(requestMicrophone())) === 'granted') {
+    if (await requestMicrophone()) {
       startDictation({ isHeld: false });
     }
   }

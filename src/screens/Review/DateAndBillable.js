@@ -8,7 +8,6 @@ import { FieldFrame } from '../../components/common/FieldFrame';
 import { ListRow } from '../../components/common/ListRow';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { useTheme } from '../../context/ThemeContext';
-import { isFieldUncertain } from '../../domain/entries/draft';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import { selectDraftBillable } from '../../store/drafts/selectDraftBillable';
@@ -20,7 +19,7 @@ export function DateAndBillable({ draft, onChange }) {
   const { isStacked } = useLayout();
   const isBillable = useSelector(state => selectDraftBillable(state, draft));
   const [isPickingDate, setIsPickingDate] = useState(false);
-  const isUncertain = isFieldUncertain(draft, 'date', 'date');
+  const isUncertain = draft.uncertainFields.includes('date');
   const day = formatDay(draft.date);
 
   return (
@@ -28,7 +27,7 @@ export function DateAndBillable({ draft, onChange }) {
       <FieldFrame
         isUncertain={isUncertain}
         hint={isUncertain ? t('review.uncertain.date') : undefined}
-        style={!isStacked && styles.half}
+        style={!isStacked && styles.date}
       >
         <ListRow
           label={t('review.dateLabel', { day })}
@@ -39,9 +38,10 @@ export function DateAndBillable({ draft, onChange }) {
           style={styles.row}
         />
       </FieldFrame>
-      <FieldFrame style={!isStacked && styles.half}>
+      <FieldFrame style={!isStacked && styles.billable}>
         <SwitchRow
-          title={t('common.billable')}
+          label={t('common.billable')}
+          title={t(isBillable ? 'common.billable' : 'common.nonBillable')}
           isOn={isBillable}
           onChange={explicitBillable => onChange({ explicitBillable })}
           style={styles.row}
@@ -61,7 +61,8 @@ export function DateAndBillable({ draft, onChange }) {
 
 const styles = StyleSheet.create({
   fields: { gap: 10 },
-  sideBySide: { flexDirection: 'row' },
-  half: { flex: 1 },
+  sideBySide: { flexDirection: 'row', flexWrap: 'wrap' },
+  date: { flexGrow: 1, flexBasis: 140 },
+  billable: { flexGrow: 1, flexBasis: 176 },
   row: { gap: 8, paddingHorizontal: 12, paddingVertical: 9 },
 });

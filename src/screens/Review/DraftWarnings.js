@@ -8,6 +8,7 @@ import {
   sumEntries,
   toHundredths,
 } from '../../domain/entries/hours';
+import { selectToday } from '../../store/device/deviceSlice';
 import { selectEntriesOnDate } from '../../store/entries/entrySelectors';
 
 /** Returns the total that the draft's day would have after Save. */
@@ -21,12 +22,14 @@ function selectDayTotalWithDraft(state, draft) {
 export function DraftWarnings({ draft }) {
   const { t } = useTranslation();
   const dayTotal = useSelector(state => selectDayTotalWithDraft(state, draft));
+  const today = useSelector(selectToday);
   const fitsInOneEntry = !exceedsOneDay(toHundredths(draft.durationMin ?? 0));
   const messages = [
     draft.mode === 'stopTimer' && t('review.warnings.longTimer'),
     ...listOpenWarnings(draft).map(warning =>
       t(`review.warnings.${warning.code}`, warning),
     ),
+    draft.date > today && t('review.warnings.futureDate'),
     exceedsOneDay(dayTotal) &&
       fitsInOneEntry &&
       t('review.warnings.dayTooLong', { hours: formatHours(dayTotal) }),

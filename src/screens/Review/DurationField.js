@@ -8,7 +8,6 @@ import { AppText } from '../../components/common/AppText';
 import { AppTextInput } from '../../components/common/AppTextInput';
 import { FieldFrame } from '../../components/common/FieldFrame';
 import { IconButton } from '../../components/common/IconButton';
-import { isFieldUncertain } from '../../domain/entries/draft';
 import { parseDurationText } from '../../domain/entries/durationText';
 import {
   formatMinutesAsHours,
@@ -21,6 +20,9 @@ import { MAX_FONT_SCALES, TYPOGRAPHY } from '../../theme/typography';
 
 const PLACEHOLDER = '0.0';
 const MAX_TEXT_LENGTH = 6;
+const DIGIT_WIDTH = 25;
+const SEPARATOR_WIDTH = 11;
+const CURSOR_WIDTH = 6;
 
 /** A TextInput does not size itself to its text, so the width is estimated from the tabular digits. */
 function useInputWidth(text) {
@@ -30,36 +32,40 @@ function useInputWidth(text) {
   );
   const separatorCount = text.replace(/[^.,:]/g, '').length;
   return (
-    ((text.length - separatorCount) * 25 + separatorCount * 11 + 6) * fontScale
+    ((text.length - separatorCount) * DIGIT_WIDTH +
+      separatorCount * SEPARATOR_WIDTH +
+      CURSOR_WIDTH) *
+    fontScale
   );
 }
 
-function useCaption({ mode, startsTimer, durationMin }) {
-  const { t } = useTranslation();
-  if (!durationMin) {
-    return t(
-      startsTimer || mode === 'editTimer'
-        ? 'review.duration.startsAtZero'
-        : 'review.duration.missing',
-    );
+function formatCaption({ mode, startsTimer, durationMin }, t) {
+  const minutes = durationMin ?? 0;
+  if (startsTimer || mode === 'editTimer') {
+    return minutes > 0
+      ? t('review.duration.soFar', { minutes })
+      : t('review.duration.startsAtZero');
   }
-  const hours = Math.floor(durationMin / 60);
-  const minutes = durationMin % 60;
-  const time = [
-    hours > 0 && t('log.hoursShort', { hours }),
-    minutes > 0 && t('review.duration.minutes', { minutes }),
-  ]
-    .filter(Boolean)
-    .join(' ');
-  return startsTimer || mode === 'editTimer'
-    ? t('review.duration.soFar', { time })
-    : time;
+  return minutes > 0
+    ? t('review.duration.minutes', { minutes })
+    : t('review.duration.missing');
+}
+
+/** A missing duration is explained beside Save, and a lone separator is the start of a number. */
+function getVisibleError(typedText, draftError) {
+  if (
+    typedText &&
+    !['.', ','].includes(typedText) &&
+    parseDurationText(typedText) === null
+  ) {
+    return { code: 'invalidDuration' };
+  }
+  return draftError?.code === 'durationRequired' ? undefined : draftError;
 }
 
 export function DurationField({ draft, error, onChange }) {
   const { t } = useTranslation();
   const { roundingMin } = useSelector(selectSettings);
-  const caption = useCaption(draft);
 
   // The text that the user is typing; null shows the draft's value.
   const [typedText, setTypedText] = useState(null);
@@ -69,14 +75,7 @@ export function DurationField({ draft, error, onChange }) {
   const width = useInputWidth(text || PLACEHOLDER);
 
   const isMissing = error?.code === 'durationRequired';
-  const isUnreadable =
-    Boolean(typedText) &&
-    !/^[.,]$/.test(typedText) &&
-    parseDurationText(typedText) === null;
-  const isUncertain = isFieldUncertain(draft, 'duration', 'durationMin');
-  const shownError = isUnreadable
-    ? { code: 'invalidDuration' }
-    : !isMissing && error;
+  const isUncertain = draft.uncertainFields.includes('durationMin');
 
   function handleChangeText(nextText) {
     const minutes = parseDurationText(nextText);
@@ -94,7 +93,7 @@ export function DurationField({ draft, error, onChange }) {
       isFocused={typedText !== null}
       isUncertain={isUncertain || (isMissing && !draft.startsTimer)}
       hint={isUncertain ? t('review.uncertain.duration') : undefined}
-      error={translateError(shownError)}
+      error={translateError(getVisibleError(typedText, error))}
       frameStyle={styles.frame}
     >
       <IconButton
@@ -129,7 +128,7 @@ export function DurationField({ draft, error, onChange }) {
           color="textSecondary"
           isCentered
         >
-          {caption}
+          {formatCaption(draft, t)}
         </AppText>
       </View>
       <IconButton

@@ -73,7 +73,7 @@ export function ProjectField({ draft, onOpenPicker, ...chipProps }) {
   const spokenClientName = useSelector(
     state => selectClient(state, draft.clientId)?.name,
   );
-  const isUncertain = !project || draft.uncertainFields.includes('project');
+  const isUncertain = !project || draft.uncertainFields.includes('projectId');
   const question = t(
     spokenClientName ? 'review.whichClientProject' : 'review.whichProject',
     { clientName: spokenClientName },

@@ -13,6 +13,9 @@ import {
 import { hasErrors } from '../../domain/records/validation';
 import { useLayout } from '../../hooks/useLayout';
 import { translateError } from '../../locales/translateError';
+import { RADII } from '../../theme/metrics';
+
+const MISSING_FIELD_CODES = ['projectRequired', 'durationRequired'];
 
 /** The buttons of each draft mode, the main one last, under the reason that it is disabled. */
 export function ReviewButtons({ draft, project, actions }) {
@@ -34,12 +37,15 @@ export function ReviewButtons({ draft, project, actions }) {
     ? [save, startTimer]
     : [startTimer, save];
   const buttons = draft.mode === 'create' ? createButtons : [save];
-  const [reason] = Object.values(buttons.at(-1).errors);
+  // A field with a wrong value shows its own error.
+  const reason = Object.values(buttons.at(-1).errors).find(({ code }) =>
+    MISSING_FIELD_CODES.includes(code),
+  );
   const entryButtonProps = {
     variant: 'tint',
     size: 'small',
     isDisabled: isDraftEdited(draft),
-    style: styles.button,
+    style: [styles.button, styles.entryButton],
   };
 
   return (
@@ -89,4 +95,5 @@ export function ReviewButtons({ draft, project, actions }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
   button: { flex: 1, paddingHorizontal: 8 },
+  entryButton: { borderRadius: RADII.field },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { SheetPage } from '../../components/common/SheetPage';
 import { TextField } from '../../components/common/TextField';
@@ -7,6 +8,8 @@ import { validateDraft } from '../../domain/entries/draft';
 import { useProjectWithClient } from '../../hooks/useProjectWithClient';
 import { useShorthandInput } from '../../hooks/useShorthandInput';
 import { translateError } from '../../locales/translateError';
+import { draftChanged } from '../../store/drafts/draftsSlice';
+import { changeNarrative } from '../../store/drafts/draftThunks';
 import { AliasOffer } from './AliasOffer';
 import { DateAndBillable } from './DateAndBillable';
 import { DraftWarnings } from './DraftWarnings';
@@ -19,20 +22,23 @@ import { useReviewActions } from './useReviewActions';
 export function ReviewForm({
   draft,
   position,
-  onChange,
-  onChangeNarrative,
+  shouldFocusNarrative,
   onSelectProject,
   onAddProject,
   onOpenPage,
 }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const changeDraft = changes =>
+    dispatch(draftChanged({ id: draft.id, ...changes }));
   const { project } = useProjectWithClient(draft.projectId);
-  const actions = useReviewActions(draft, position);
+  const actions = useReviewActions(draft);
   const errors = validateDraft(draft, project);
   const shorthand = useShorthandInput({
     text: draft.narrative,
     expandedSpans: draft.expandedSpans,
-    onChange: onChangeNarrative,
+    startsAtEnd: shouldFocusNarrative,
+    onChange: field => dispatch(changeNarrative(draft.id, field)),
   });
 
   // Tags and project names have their own fields here.
@@ -53,7 +59,7 @@ export function ReviewForm({
       title={title}
       action={
         <Button
-          title={t(draft.mode === 'edit' ? 'common.delete' : 'common.discard')}
+          title={t(`review.discardTitles.${draft.mode}`)}
           variant="plainDanger"
           size="link"
           onPress={actions.discard}
@@ -79,17 +85,18 @@ export function ReviewForm({
         onSelect={onSelectProject}
         onAddProject={onAddProject}
       />
-      <AliasOffer draft={draft} project={project} onChange={onChange} />
+      <AliasOffer draft={draft} project={project} onChange={changeDraft} />
       <DurationField
         draft={draft}
         error={errors.durationMin}
-        onChange={durationMin => onChange({ durationMin })}
+        onChange={durationMin => changeDraft({ durationMin })}
       />
       <TextField
         label={t('review.narrative')}
         placeholder={t('review.narrativePlaceholder')}
         multiline
         scrollEnabled={false}
+        autoFocus={shouldFocusNarrative}
         error={translateError(errors.narrative)}
         action={
           <Button
@@ -101,7 +108,7 @@ export function ReviewForm({
         }
         {...shorthand.inputProps}
       />
-      <DateAndBillable draft={draft} onChange={onChange} />
+      <DateAndBillable draft={draft} onChange={changeDraft} />
     </SheetPage>
   );
 }

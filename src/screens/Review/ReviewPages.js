@@ -2,13 +2,9 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { NewProjectPage } from '../../components/projects/NewProjectPage';
 import { ProjectPickerPage } from '../../components/projects/ProjectPickerPage';
-import {
-  getNarrativeChanges,
-  insertTemplate,
-} from '../../domain/entries/draftNarrative';
-import { draftChanged } from '../../store/drafts/draftsSlice';
+import { insertTemplate } from '../../domain/entries/draftNarrative';
+import { changeNarrative, chooseProject } from '../../store/drafts/draftThunks';
 import { selectClient } from '../../store/projects/projectSelectors';
-import { selectSettings } from '../../store/settings/settingsSlice';
 import { ReviewForm } from './ReviewForm';
 import { TemplatesPage } from './TemplatesPage';
 
@@ -17,16 +13,11 @@ const FORM_PAGE = { name: 'form' };
 /** The pickers replace the form inside the sheet, because iOS cannot swap one sheet for another. */
 export function ReviewPages({ draft, position, onManageTemplates }) {
   const dispatch = useDispatch();
-  const { roundingMin } = useSelector(selectSettings);
   const clientName = useSelector(
     state => selectClient(state, draft.clientId)?.name,
   );
   const [page, setPage] = useState(FORM_PAGE);
 
-  const changeDraft = changes =>
-    dispatch(draftChanged({ id: draft.id, ...changes }));
-  const changeNarrative = field =>
-    changeDraft(getNarrativeChanges(draft, field, roundingMin));
   const showForm = () => setPage(FORM_PAGE);
   const showNewProject = projectName =>
     setPage({
@@ -34,19 +25,17 @@ export function ReviewPages({ draft, position, onManageTemplates }) {
       projectName: projectName || (draft.unmatchedName ?? ''),
     });
 
-  function selectProject(projectId) {
-    changeDraft({
-      projectId,
-      uncertainFields: draft.uncertainFields.filter(
-        field => field !== 'project',
-      ),
-    });
+  function handleSelectProject(projectId) {
+    dispatch(chooseProject(draft.id, projectId));
     showForm();
   }
 
-  function selectTemplate(triggerWord) {
-    changeNarrative(insertTemplate(draft, triggerWord));
-    showForm();
+  function handleSelectTemplate(triggerWord) {
+    const field = insertTemplate(draft, triggerWord);
+    dispatch(changeNarrative(draft.id, field));
+
+    // A template that ends the narrative usually needs more words, as in "Prepare for".
+    setPage({ ...FORM_PAGE, shouldFocusNarrative: field.text.endsWith(' ') });
   }
 
   switch (page.name) {
@@ -54,7 +43,7 @@ export function ReviewPages({ draft, position, onManageTemplates }) {
       return (
         <ProjectPickerPage
           selectedProjectId={draft.projectId}
-          onSelect={selectProject}
+          onSelect={handleSelectProject}
           onAddProject={showNewProject}
           onBack={showForm}
         />
@@ -64,14 +53,14 @@ export function ReviewPages({ draft, position, onManageTemplates }) {
         <NewProjectPage
           initialName={page.projectName}
           initialClientName={clientName}
-          onCreate={selectProject}
+          onCreate={handleSelectProject}
           onBack={showForm}
         />
       );
     case 'templates':
       return (
         <TemplatesPage
-          onSelect={selectTemplate}
+          onSelect={handleSelectTemplate}
           onManage={onManageTemplates}
           onBack={showForm}
         />
@@ -81,9 +70,8 @@ export function ReviewPages({ draft, position, onManageTemplates }) {
         <ReviewForm
           draft={draft}
           position={position}
-          onChange={changeDraft}
-          onChangeNarrative={changeNarrative}
-          onSelectProject={selectProject}
+          shouldFocusNarrative={page.shouldFocusNarrative}
+          onSelectProject={handleSelectProject}
           onAddProject={showNewProject}
           onOpenPage={name => setPage({ name })}
         />

@@ -14,6 +14,7 @@ import {
 } from '../../../test/logActions';
 import {
   advanceTime,
+  doubleTap,
   pickDate,
   press,
   renderApp,
@@ -74,8 +75,7 @@ describe('saving', () => {
   test('a double tap does not save the next draft of a queue', async () => {
     const app = await renderApp({ records: RECORDS });
     await dictate(app, TWO_ENTRIES);
-    await press('Save');
-    await press('Save');
+    await doubleTap(() => screen.getByRole('button', { name: 'Save' }));
     expect(screen.getByText('Review 2 of 2')).toBeOnTheScreen();
   });
 
@@ -86,6 +86,13 @@ describe('saving', () => {
     expect(
       screen.getByText('This brings the day to 24.5 hours.'),
     ).toBeOnTheScreen();
+  });
+
+  test('warns about a future date', async () => {
+    await reviewText(TYPED_ENTRY);
+    await press('Date, Today');
+    await pickDate('2027-01-14T12:00');
+    expect(screen.getByText('This date is in the future.')).toBeOnTheScreen();
   });
 
   test('rounds a typed duration up', async () => {
@@ -122,6 +129,15 @@ describe('a draft', () => {
     );
   });
 
+  test('returns to Review when Discard is undone', async () => {
+    await reviewText(TYPED_ENTRY);
+    await press('Discard');
+    await press('Undo');
+    expect(screen.getByLabelText('Narrative')).toHaveDisplayValue(
+      'Draft answer',
+    );
+  });
+
   test('is dropped by Discard', async () => {
     const { store } = await reviewText(TYPED_ENTRY);
     await press('Discard');
@@ -148,6 +164,14 @@ describe('choosing a project', () => {
     });
     await press('Which project?');
     expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/Tenant Clinic/);
+  });
+
+  test('asks before closing drops a half-filled new project', async () => {
+    await reviewText('Call #1h');
+    await press('New project');
+    await typeText('Client', 'Kessler Ltd');
+    await closeSheet();
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('remembers an unmatched name on request', async () => {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText } from '../../components/common/AppText';
+
 import { Badge } from '../../components/common/Badge';
 import { Button } from '../../components/common/Button';
+import { EmptyListText } from '../../components/common/EmptyListText';
 import { ListRow } from '../../components/common/ListRow';
 import { SheetList } from '../../components/common/SheetList';
 import { SheetPage } from '../../components/common/SheetPage';
@@ -46,13 +46,9 @@ export function TemplatesPage({ onSelect, onManage, onBack }) {
           />
         )}
         ListEmptyComponent={
-          <AppText color="textSecondary" isCentered style={styles.empty}>
-            {t('review.templates.noMatches')}
-          </AppText>
+          <EmptyListText>{t('review.templates.noMatches')}</EmptyListText>
         }
       />
     </SheetPage>
   );
 }
-
-const styles = StyleSheet.create({ empty: { padding: 32 } });

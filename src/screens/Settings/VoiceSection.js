@@ -12,7 +12,7 @@ import { SUPPORTED_LOCALES } from '../../domain/settings/locales';
 import { BUILT_IN_TRIGGER_WORDS } from '../../domain/triggerWords/builtInTriggerWords';
 import { selectLocale } from '../../store/settings/settingsSlice';
 import { selectCustomTriggerWords } from '../../store/triggerWords/triggerWordSelectors';
-import { MicrophoneNotice } from '../Log/MicrophoneNotice';
+import { MicrophoneNotice } from '../../components/app/MicrophoneNotice';
 import { ChoiceRow } from './ChoiceRow';
 import { MicrophoneRow } from './MicrophoneRow';
 

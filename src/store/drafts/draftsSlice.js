@@ -1,4 +1,5 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import without from 'lodash-es/without';
 
 /** Drafts by id. They stay on the device and outside every total. */
 const draftsSlice = createSlice({
@@ -11,8 +12,13 @@ const draftsSlice = createSlice({
       }
     },
     draftChanged(drafts, action) {
-      if (drafts[action.payload.id]) {
-        Object.assign(drafts[action.payload.id], action.payload);
+      const draft = drafts[action.payload.id];
+      if (draft) {
+        Object.assign(draft, action.payload);
+        draft.uncertainFields = without(
+          draft.uncertainFields,
+          ...Object.keys(action.payload),
+        );
       }
     },
     draftRemoved(drafts, action) {

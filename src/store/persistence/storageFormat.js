@@ -14,7 +14,13 @@ import { EMPTY_RECORD_SET } from '../../domain/records/recordSet';
 export const FORMAT_VERSION = 1;
 export const FORMAT_VERSION_KEY = 'formatVersion';
 
-const WHOLE_SLICE_NAMES = ['drafts', 'calculations', 'settings', 'sync'];
+const WHOLE_SLICE_NAMES = [
+  'drafts',
+  'entryField',
+  'calculations',
+  'settings',
+  'sync',
+];
 export const STORED_SLICE_NAMES = ['records', ...WHOLE_SLICE_NAMES];
 
 const COLLECTION_NAMES = ['clients', 'projects', 'triggerWords'];

@@ -1,150 +1,103 @@
-import omitBy from 'lodash-es/omitBy';
 import {
   canRememberName,
   hasUserInput,
   validateDraft,
   validateTimerDraft,
 } from '../../domain/entries/draft';
-import { protectTriggerWords } from '../../domain/entries/draftNarrative';
-import { hasErrors } from '../../domain/records/validation';
 import {
-  isTimer,
-  MS_PER_MINUTE,
-  toPaused,
-  toRunning,
-  toStopped,
-} from '../../domain/timers/timer';
-import { expandTriggerWords } from '../../domain/triggerWords/inlineExpansion';
-import { draftChanged, draftRemoved, selectDraft } from '../drafts/draftsSlice';
+  getDraftFields,
+  getEntryChanges,
+  getWholeMinutes,
+} from '../../domain/entries/draftChanges';
+import { hasErrors } from '../../domain/records/validation';
+import { MS_PER_MINUTE } from '../../domain/timers/timer';
+import { draftRemoved, selectDraft } from '../drafts/draftsSlice';
+import { expandFinalTriggerWord } from '../drafts/draftThunks';
 import { selectDraftBillable } from '../drafts/selectDraftBillable';
 import { selectEntry } from '../entries/entrySelectors';
+import { changeEntry } from '../entries/entryThunks';
 import { selectProject } from '../projects/projectSelectors';
 import { createId, saveRecords } from '../records/saveRecords';
 import { startTimer } from '../timers/timerThunks';
-import { selectTriggerWords } from '../triggerWords/triggerWordSelectors';
 import { reviewClosed, selectReview } from './reviewSlice';
 
-/** Expands the trigger word that ends the narrative, which no space has completed. */
-function expandRemainingWords(draftId) {
-  return (dispatch, getState) => {
-    const { narrative, expandedSpans, triggerBillable } = selectDraft(
-      getState(),
-      draftId,
-    );
-    const expanded = expandTriggerWords({
-      text: narrative,
-      expandedSpans,
-      triggerWords: selectTriggerWords(getState()),
-    });
-    if (expanded.text !== narrative) {
-      const changes = {
-        narrative: expanded.text,
-        expandedSpans: protectTriggerWords(expanded.text),
-        triggerBillable: expanded.triggerBillable ?? triggerBillable,
-      };
-      dispatch(draftChanged({ id: draftId, ...changes }));
-    }
-  };
-}
-
-function rememberName(draft, project) {
-  return dispatch => {
-    if (draft.shouldRememberName && canRememberName(draft, project)) {
-      const aliases = [...project.aliases, draft.unmatchedName];
-      dispatch(saveRecords({ projects: [{ id: project.id, aliases }] }));
-    }
-  };
-}
-
-/**
- * Passes the draft's entry fields to saveFields(draft, fields) and removes the
- * draft when that returns true. A second tap finds no draft and does nothing.
- */
-function finishDraft(draftId, validate, saveFields) {
+/** Returns the draft in its final form, or null when it fails validate or no longer exists. */
+function completeDraft(draftId, validate) {
   return (dispatch, getState) => {
     if (!selectDraft(getState(), draftId)) {
-      return false;
+      return null;
     }
-    dispatch(expandRemainingWords(draftId));
+    dispatch(expandFinalTriggerWord(draftId));
     const draft = selectDraft(getState(), draftId);
-    const project = selectProject(getState(), draft.projectId);
-    const fields = {
-      projectId: draft.projectId,
-      date: draft.date,
-      narrative: draft.narrative.trim(),
-      billable: selectDraftBillable(getState(), draft),
-    };
-    if (
-      hasErrors(validate(draft, project)) ||
-      !dispatch(saveFields(draft, fields))
-    ) {
-      return false;
-    }
-    dispatch(rememberName(draft, project));
-    dispatch(draftRemoved(draftId));
-    return true;
+    return hasErrors(
+      validate(draft, selectProject(getState(), draft.projectId)),
+    )
+      ? null
+      : draft;
   };
 }
 
-/** Returns the time fields that a draft gives to entry, which may have changed since Review opened. */
-function getTimeChanges(draft, entry) {
-  if (draft.mode === 'stopTimer' || entry?.deleted) {
-    return { ...toStopped(draft.durationMin), deleted: false };
-  }
-  if (entry && draft.durationMin === draft.initial.durationMin) {
-    return {};
-  }
-  if (!entry || !isTimer(entry)) {
-    return {
-      durationMin: draft.durationMin ?? 0,
-      source: entry?.source ?? draft.source,
-    };
-  }
-  const elapsedMs = (draft.durationMin ?? 0) * MS_PER_MINUTE;
-  return entry.state === 'running'
-    ? toRunning(elapsedMs, Date.now())
-    : toPaused(elapsedMs);
-}
-
-/** Keeps an edit from reverting what sync changed in the other fields meanwhile. */
-function omitUnchangedFields(fields, { initial }) {
-  const initialFields = { ...initial, billable: initial.explicitBillable };
-  return omitBy(fields, (value, name) => value === initialFields[name]);
-}
-
-/** Saves a draft as its mode says. Returns false when it is invalid or already saved. */
-export function saveDraft(draftId) {
-  return finishDraft(
-    draftId,
-    validateDraft,
-    (draft, fields) => (dispatch, getState) => {
-      const entry = selectEntry(getState(), draft.entryId);
-      const changedFields =
-        entry && !entry.deleted ? omitUnchangedFields(fields, draft) : fields;
+function removeUsedDraft(draft) {
+  return (dispatch, getState) => {
+    const project = selectProject(getState(), draft.projectId);
+    if (draft.shouldRememberName && canRememberName(draft, project)) {
       dispatch(
         saveRecords({
-          entries: [
+          projects: [
             {
-              id: entry?.id ?? createId(),
-              ...changedFields,
-              ...getTimeChanges(draft, entry),
+              id: project.id,
+              aliases: [...project.aliases, draft.unmatchedName],
             },
           ],
         }),
       );
-      return true;
-    },
-  );
+    }
+    dispatch(draftRemoved(draft.id));
+  };
+}
+
+/** Saves a draft as its mode says. Returns false when it is invalid or already saved. */
+export function saveDraft(draftId) {
+  return (dispatch, getState) => {
+    const draft = dispatch(completeDraft(draftId, validateDraft));
+    if (!draft) {
+      return false;
+    }
+    const entry = selectEntry(getState(), draft.entryId);
+    const billable = selectDraftBillable(getState(), draft);
+    dispatch(
+      changeEntry(
+        entry?.id ?? createId(),
+        getEntryChanges({ draft, billable, entry, nowMs: Date.now() }),
+      ),
+    );
+    dispatch(removeUsedDraft(draft));
+    return true;
+  };
 }
 
 /** Starts a timer from a draft, whose duration is the starting time. Returns false when none started. */
 export function startDraftTimer(draftId) {
-  return finishDraft(draftId, validateTimerDraft, (draft, fields) =>
-    startTimer({
-      ...fields,
-      elapsedMs: (draft.durationMin ?? 0) * MS_PER_MINUTE,
-    }),
-  );
+  return (dispatch, getState) => {
+    const draft = dispatch(completeDraft(draftId, validateTimerDraft));
+    if (!draft) {
+      return false;
+    }
+    const fields = getDraftFields(
+      draft,
+      selectDraftBillable(getState(), draft),
+    );
+    const isStarted = dispatch(
+      startTimer({
+        ...fields,
+        elapsedMs: getWholeMinutes(draft) * MS_PER_MINUTE,
+      }),
+    );
+    if (isStarted) {
+      dispatch(removeUsedDraft(draft));
+    }
+    return isStarted;
+  };
 }
 
 /** Ends the review. New entries stay as drafts; an edit, whose loss the user has confirmed, does not. */

@@ -8,14 +8,14 @@ function reviewParsedText({ text, source, defaultDate }, parseText) {
   return (dispatch, getState) => {
     const today = selectToday(getState());
     const parsedDrafts = parseText(selectEntryParser(getState()), today);
-    const namesDate = parsedDrafts.some(({ spans }) =>
+    const hasDateSpan = parsedDrafts.some(({ spans }) =>
       spans.some(span => span.type === 'date'),
     );
     const fieldsList = parsedDrafts.map(parsedDraft => ({
       ...getParsedFields(parsedDraft, text),
       source,
       date:
-        namesDate || parsedDraft.startsTimer
+        hasDateSpan || parsedDraft.startsTimer
           ? parsedDraft.date
           : (defaultDate ?? today),
     }));

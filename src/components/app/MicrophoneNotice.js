@@ -1,7 +1,7 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Notice } from '../../components/common/Notice';
+import { Notice } from '../common/Notice';
 import { useServices } from '../../context/ServicesContext';
 import {
   selectIsMicrophoneDisabled,
