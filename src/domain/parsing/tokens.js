@@ -17,9 +17,10 @@ const TOKEN_PATTERN = new RegExp(
   [
     String.raw`[a-z](?:\.[a-z](?!${LETTER}))+`,
     `${LETTER}+(?:['’]${LETTER}+)*`,
-    String.raw`\d+(?:st|nd|rd|th)\b`,
+    String.raw`\d+(?:st|nd|rd|ths?)\b`,
     String.raw`\d+(?:[.,:/]\d+)*`,
-    String.raw`\B\.\d+`,
+    // A recognizer can attach ".5" to the word before it; "Dkt.5" is an abbreviation.
+    String.raw`(?:\B|(?<=[a-z]{5}))\.\d+`,
     '[&¼½¾]',
   ].join('|'),
   'gi',
@@ -58,7 +59,8 @@ export function tokenize(input) {
       start,
       end: start + text.length,
       gap,
-      isJoined: previousToken !== null && !/[\s,;—]|--/.test(gap),
+      isJoined:
+ previousToken !== null && text[0] !== '.' && !/[\s,;—]|--/.test(gap),
       followsPause,
     };
     tokens.push(previousToken);

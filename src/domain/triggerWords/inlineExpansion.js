@@ -116,7 +116,7 @@ export function applyTextEdit({
 
 /**
  * Expands the trigger words that remain in a narrative.
- * @returns {{ text, triggerBillable, defaultDurationMin }} The defaults include those of expandedSpans.
+ * @returns {{ text, triggerBillable }} The default includes that of expandedSpans.
  */
 export function expandTriggerWords({ text, expandedSpans = [], triggerWords }) {
   const field = { text, expandedSpans };
@@ -124,8 +124,6 @@ export function expandTriggerWords({ text, expandedSpans = [], triggerWords }) {
     insertExpansion,
     field,
   );
-  return {
-    text: expandedField.text,
-    ...getTriggerDefaults(expandedField.expandedSpans),
-  };
+  const { triggerBillable } = getTriggerDefaults(expandedField.expandedSpans);
+  return { text: expandedField.text, triggerBillable };
 }

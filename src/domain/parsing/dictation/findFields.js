@@ -1,4 +1,4 @@
-import { getNextKey } from '../tokens';
+import { getNextKey, getPreviousKey } from '../tokens';
 import { HOUR_UNITS, MINUTE_UNITS } from '../wordLists/timeWords';
 import {
   dropCorrected,
@@ -39,6 +39,14 @@ function isLikelyName(name) {
     name.isWhole ||
     name.hasPreposition ||
     (name.strength >= STRENGTH.distinctive && !isMisheardWord(name))
+  );
+}
+
+/** A name after "with" or "from" is a party in the narrative, so what follows it is narrative too. */
+function canConfirmNeighbor(tokens, { strength, outerStart }) {
+  return (
+    strength === STRENGTH.whole &&
+    !['with', 'from'].includes(getPreviousKey(tokens, outerStart))
   );
 }
 
@@ -105,7 +113,7 @@ export function findFields(tokens, context) {
     freeNames,
     layOut(
       otherFields,
-      freeNames.filter(name => name.strength === STRENGTH.whole),
+      freeNames.filter(name => canConfirmNeighbor(tokens, name)),
     ),
   );
   const isName = markRanges(tokens, names);

@@ -10,7 +10,7 @@
  * @property {number} outerEnd
  */
 import { skipPhrase, skipPhraseBackward } from '../phrases';
-import { CONNECTOR_WORDS } from '../wordLists/connectors';
+import { CONNECTOR_WORDS, ENTRY_OPENINGS } from '../wordLists/connectors';
 import { getPreviousKey } from '../tokens';
 import { CORRECTION_MARKERS, PREPOSITIONS } from '../wordLists/grammarWords';
 
@@ -29,8 +29,9 @@ export function isConnector(tokens, index) {
     );
   const isPronoun =
     key === 'one' && ['this', 'that'].includes(tokens[index - 1]?.key);
+  const isOpening = index < skipPhrase(tokens, 0, ENTRY_OPENINGS);
   return (
-    (CONNECTOR_WORDS.has(key) || isPronoun || startsIdiom) &&
+    (CONNECTOR_WORDS.has(key) || isPronoun || startsIdiom || isOpening) &&
     !isJoined &&
     !tokens[index + 1]?.isJoined
   );
@@ -54,6 +55,12 @@ export function skipLeadIn(tokens, end, phraseSet) {
   return isObject
     ? skipPhraseBackward(tokens, end, phraseSet, start + 1)
     : start;
+}
+
+/** Like skipPhraseBackward, for a phrase that counts only after a pause or the start of the entry. */
+export function skipLabelBackward(tokens, end, phraseSet) {
+  const start = skipPhraseBackward(tokens, end, phraseSet);
+  return getPreviousKey(tokens, start) === undefined ? start : end;
 }
 
 /** Returns the end of the run of phrases that starts at start. */

@@ -7,14 +7,16 @@ import {
   CONJUNCTIONS,
   GREETINGS,
   NARRATIVE_CONNECTOR_WORDS,
+  NARRATIVE_LABELS,
   NARRATIVE_LEAD_INS,
   NARRATIVE_OPENINGS,
   SIGN_OFFS,
 } from '../wordLists/connectors';
 import { DETERMINERS, PREPOSITIONS } from '../wordLists/grammarWords';
+import { DOCUMENT_VERBS } from '../wordLists/narrativeWords';
 import { isConnector, skipPhrases } from './layout';
 import { listRuns, markMentions, markRanges } from './tokenRanges';
-import { isVerbForm } from './wordClasses';
+import { isPastTense, isVerbForm } from './wordClasses';
 
 /** Skips the clauses of connectors at the start of a run, as in "okay, so, …". "File, serve and …" has none. */
 function skipOpeningClauses(tokens, { start, end }) {
@@ -36,7 +38,8 @@ function skipOpeningClauses(tokens, { start, end }) {
 /** Skips the clauses of connectors that lead into the field after a run, as in "…, and that should go". */
 function skipClosingClauses(tokens, { start, end }) {
   const endsOnVerb =
-    tokens[end].followsPause && /^(?:file|record)$/.test(tokens[end - 1].key);
+    ['file', 'record'].includes(tokens[end - 1].key) &&
+    (tokens[end].followsPause || tokens[end - 2]?.key === 'and');
   let clauseStart = end;
   for (
     let index = end - 1;
@@ -51,6 +54,13 @@ function skipClosingClauses(tokens, { start, end }) {
   return endsOnVerb ? end : clauseStart;
 }
 
+/** Skips "to" in "2 hours to draft" and "note" in "note, called client". */
+function skipNarrativeLabel(tokens, start) {
+  const end = skipPhrase(tokens, start, NARRATIVE_LABELS);
+  const next = tokens[end];
+  return next && (next.followsPause || DOCUMENT_VERBS.has(next.key) || isPastTense(next.key)) ? end : start;
+}
+
 /** Skips "for" in "2 hours for drafting". */
 function skipNarrativeLeadIn(tokens, start, hasProject) {
   const end = skipPhrase(tokens, start, NARRATIVE_LEAD_INS);
@@ -60,7 +70,9 @@ function skipNarrativeLeadIn(tokens, start, hasProject) {
     !hasProject &&
     ['on', 'for'].includes(tokens[start].key) &&
     !isVerbForm(tokens[end]?.key ?? '');
-  return isOpening || introducesName ? start : end;
+  return isOpening || introducesName
+ ? start
+ : Math.max(end, skipNarrativeLabel(tokens, start));
 }
 
 /** Skips a final "thanks", but not that of "letter of thanks". */

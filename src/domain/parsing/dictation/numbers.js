@@ -16,6 +16,10 @@ export function isDigits(key) {
   return /^\d+$/.test(key ?? '');
 }
 
+export function isYear(key) {
+  return /^(?:19|20)\d\d$/.test(key);
+}
+
 export function isArticle(key) {
   return key === 'a' || key === 'an';
 }

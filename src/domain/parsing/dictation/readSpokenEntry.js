@@ -14,6 +14,12 @@ import { listRuns } from './tokenRanges';
 
 const NEAR_TIE_SCORE = 1;
 
+/** One of several itemized times is not the time of the whole entry. */
+function dropItemized(durations) {
+  const totals = durations.filter(duration => !duration.isItemized);
+  return durations.length - totals.length > 1 ? totals : durations;
+}
+
 function chooseDuration(durations) {
   const duration = maxBy(durations, 'score');
   const hasRival = durations.some(
@@ -67,7 +73,7 @@ export function readSpokenEntry(
   { transcript, hesitationRanges, triggerWordsByKey },
 ) {
   const toCharacterRange = range => getCharacterRange(tokens, range);
-  const durationChoice = chooseDuration(fields.durations);
+  const durationChoice = chooseDuration(dropItemized(fields.durations));
   const { duration } = durationChoice;
   const date =
     fields.dates.find(({ isCertain }) => isCertain) ?? fields.dates[0];

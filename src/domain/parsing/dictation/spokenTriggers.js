@@ -1,9 +1,14 @@
+import last from 'lodash-es/last';
 import { getNameKey } from '../../text/normalizeText';
 import { isPrefixPosition } from '../../triggerWords/findTriggerWords';
 import { skipPhrase } from '../phrases';
-import { TRIGGER_PREFIXES } from '../wordLists/grammarWords';
+import { PREPOSITIONS, TRIGGER_PREFIXES } from '../wordLists/grammarWords';
 
 const MAX_SPELLED_TOKEN_COUNT = 8;
+
+export function getFinalWord({ expansion }) {
+  return last(expansion.split(' '));
+}
 
 /** Reads the longest trigger word at start, whole or spelled out ("T C"). */
 function readTriggerWord(tokens, start, triggerWordsByKey) {
@@ -33,6 +38,17 @@ function readPrefix(transcript, tokens, index) {
     : null;
 }
 
+/** An expansion such as "Call regarding" runs on, so it replaces the comma or period that a recognizer puts after the word. */
+function getTriggerEnd(transcript, tokens, { end, triggerWord }) {
+  const characterEnd = tokens[end - 1].end;
+  const isFollowedByPause = /^[,.] /.test(
+    transcript.slice(characterEnd, characterEnd + 2),
+  );
+  return isFollowedByPause && PREPOSITIONS.has(getFinalWord(triggerWord))
+    ? characterEnd + 1
+    : characterEnd;
+}
+
 /**
  * Merges each ";tc", "semicolon T C" or "shortcut tc" into one token with a
  * triggerWord. The token of an unknown word gets unknownTriggerWord.
@@ -50,7 +66,7 @@ export function mergeTriggerTokens(transcript, tokens, triggerWordsByKey) {
         ...token,
         key: ';',
         start: prefix.characterStart,
-        end: tokens[match.end - 1].end,
+        end: getTriggerEnd(transcript, tokens, match),
         triggerWord: match.triggerWord,
       });
     } else if (prefix) {

@@ -1,5 +1,6 @@
 import groupBy from 'lodash-es/groupBy';
 import last from 'lodash-es/last';
+import once from 'lodash-es/once';
 import { tokenize } from '../tokens';
 import {
   COMPANY_SUFFIXES,
@@ -102,7 +103,7 @@ function indexWords(labels) {
   }
   return {
     postingsByWord,
-    similarityIndex: createSimilarityIndex(Array.from(singleWords)),
+    getSimilarityIndex: once(() => createSimilarityIndex(Array.from(singleWords))),
   };
 }
 
@@ -126,12 +127,15 @@ function indexWholeNames(labels, clients, openProjects) {
   return { labelsByCompactKey, projectsByExactKey };
 }
 
+/** Typing and dictation each use a part that the other does not, so those are built on first use. */
 function createNameIndex(clients, projects) {
   const labels = listLabels(clients, projects);
   return {
     clients,
     ...indexWords(labels),
-    ...indexWholeNames(labels, clients, projects.filter(isOpenProject)),
+    getWholeNames: once(() =>
+      indexWholeNames(labels, clients, projects.filter(isOpenProject)),
+    ),
   };
 }
 

@@ -36,7 +36,7 @@ export function lookUpWord(nameIndex, key, partKeys) {
     return words;
   }
   const isJoined = partKeys.length > 1;
-  const shortlist = shortlistWords(nameIndex.similarityIndex, key, {
+  const shortlist = shortlistWords(nameIndex.getSimilarityIndex(), key, {
     isSoundOnly: isJoined,
   });
   shortlist.forEach((soundsSame, word) => {

@@ -34,7 +34,7 @@ function listWholeLabels(tokens, start, nameIndex) {
   let key = '';
   for (let index = start; index < tokens.length; index += 1) {
     key += getWordKey(tokens[index]);
-    const labels = nameIndex.labelsByCompactKey.get(key);
+    const labels = nameIndex.getWholeNames().labelsByCompactKey.get(key);
     if (labels) {
       runs.unshift({ end: index + 1, labels });
     }
@@ -133,7 +133,7 @@ function readQuotedName(text, quotes, nameIndex) {
   for (const { name, length } of quotedNames
     .slice(0, MAX_CLOSING_QUOTE_COUNT)
     .reverse()) {
-    const projects = nameIndex.projectsByExactKey.get(getExactKey(name));
+    const projects = nameIndex.getWholeNames().projectsByExactKey.get(getExactKey(name));
     if (projects) {
       return { length, projectMatch: createMatch(projects) };
     }

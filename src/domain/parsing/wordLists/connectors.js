@@ -7,9 +7,10 @@ const OBJECT =
 const STATEMENT =
   'thats|its|that_is|this_is|it_is|that_was|this_was|it_was|which_is|which_was|that_ones|this_ones|that_one_is|this_one_is|that_one_was|this_one_was|all_of_that_was|all_of_that_is|all_of_it_was';
 const BILLING_VERB =
-  'bill|charge|log|put|put_down|record|book|enter|add|post|file|assign|allocate|apply|code|track|mark|chalk|stick|throw';
+  'bill|charge|log|put|put_down|record|book|enter|add|post|file|assign|allocate|attribute|apply|code|track|mark|tag|chalk|stick|throw|drop';
+const GREETING = '[ok|okay|so|alright]';
 const BILLED =
-  'billed|charged|logged|booked|chargeable|billable_to|recorded|allocated';
+  'billed|charged|logged|booked|recorded|allocated|filed';
 
 /**
  * A run of these words between two fields, or between a field and the start or
@@ -33,12 +34,12 @@ export const CONNECTOR_WORDS = createWordSet(`
   about around roughly approximately approx maybe probably like just only almost
   nearly another additional more say think guess reckon believe
   please thanks thank ok okay alright right well yeah yes hey oh now anyway
-  basically again there here though forgot
+  basically again there here heres though forgot some
 `);
 
 /** Connector words with which a narrative can also start. */
 export const NARRATIVE_CONNECTOR_WORDS = createWordSet(
-  'file record log mark work post time client case',
+  'file record log mark work post time client case re',
 );
 
 /** These start a clause even when the recognizer writes no comma before them. */
@@ -46,9 +47,18 @@ export const CLAUSE_STARTERS = createWordSet(
   'i ive id im lets please thats okay ok',
 );
 
+/** These announce an entry, but only as its first words. */
+export const ENTRY_OPENINGS = createPhraseSet([
+  `${GREETING} [a] quick|new entry|one|note`,
+  `${GREETING} [heres|here_is|got|i_got|ive_got|i_have] one [more] for|on`,
+  `${GREETING} [make_a|a] note for|on`,
+  `${GREETING} back|over|still on|to`,
+  `${GREETING} next|first up`,
+]);
+
 export const APPROXIMATORS = createPhraseSet([
   'about|around|roughly|approximately|approx|maybe|probably|perhaps|like|say',
-  'just|only|almost|nearly|exactly|another|easily',
+  'just|only|almost|nearly|exactly|another|easily|figure_about',
   '[just|a_little|a_bit|slightly] over|under',
   'a good|solid|full|further|quick',
   'an additional|extra',
@@ -57,7 +67,9 @@ export const APPROXIMATORS = createPhraseSet([
   'all told|in|together',
   'in all|total',
   'altogether|overall',
-  'at least',
+  'at least|most',
+  'no|not more than',
+  '[somewhere] in the neighborhood|region|ballpark|range of',
   'all of',
   'something|somewhere like|around',
   'i think|guess|reckon|believe',
@@ -79,7 +91,10 @@ export const DURATION_LEAD_INS = createPhraseSet([
   '[it|that|this|which|it_all|that_all|all_that|all_of_that|all_of_it|the_whole_thing|whole_thing|that_one] [only|probably] took|lasted [me|us]',
   'it|that|this|which ran|ate_up|took_up|came_to|comes_to|came_out_to|takes',
   `${STATEMENT}|thatll_be|that_will_be|that_would_be|that_should_be`,
-  'total_time|time_spent|my_time|total_time_spent|duration [is|was|of]',
+  'total_time|time_spent|time_taken|elapsed_time|time_elapsed|my_time|total_time_spent|duration [is|was|of]',
+  'i|we was|were at|on it|that|this for',
+  'id|i_would put it|that at',
+  'lets|id|i figure',
   '[the] time|total is|was',
   'put me|it|that|this [down] for|as|at',
   `bill|log|record|book|enter|mark ${OBJECT} [down] [as|at|for]`,
@@ -87,6 +102,9 @@ export const DURATION_LEAD_INS = createPhraseSet([
   `[${SUBJECT}] just finished|wrapped_up|did`,
   'give me',
 ]);
+
+/** These introduce a duration only at the start of a phrase; "revise figure" ends a narrative. */
+export const DURATION_LABELS = createPhraseSet(['figure|length|needed|note']);
 
 /** Before a duration these are commands; in "privilege log" and "the bill" they are nouns. */
 export const DURATION_COMMANDS = createPhraseSet([
@@ -114,6 +132,8 @@ export const DURATION_TRAILERS = createPhraseSet([
   'id say',
   '[worth] of [my] time',
   'worth',
+  'at most|least',
+  '[from] start to finish',
   'should cover|do it',
   'is what it took',
   'for|on that|this|it|that_one|this_one',
@@ -123,10 +143,12 @@ export const DURATION_TRAILERS = createPhraseSet([
 export const PROJECT_LEAD_INS = createPhraseSet([
   `${BILLING_VERB} ${OBJECT} [down|up|all] to|on|under|against|for|in`,
   'bill|charge|log|book to|under|against',
-  `bill|charge ${OBJECT}`,
-  `[it|that|this] [to_be|should_be|can_be|gets|is] ${BILLED} to|under|against`,
+  `bill|charge|tag ${OBJECT}`,
+  'and bill|charge|invoice',
+  `it|that|this|that_one|this_one [to_be|should_be|can_be|gets|is|was] ${BILLED} to|under|against`,
+  'chargeable to|under|against',
   `${STATEMENT} [all|also] for|on|under|in|to`,
-  '[it|that|this|which|that_one|this_one|all_of_that|the_time|time] [all] goes|should_go|can_go|belongs|relates to|on|under|against|in|with',
+  '[it|that|this|which|that_one|this_one|all_of_that|the_time|time|same] [all] goes|should_go|can_go|belongs|relates to|on|under|against|in|with',
   'all for|on',
   'thats|that_ones|this_ones|that_one_is|this_one_is|that_one_was|this_one_was|that_was|this_was|this_is [all]',
   'on behalf of',
@@ -137,6 +159,22 @@ export const PROJECT_LEAD_INS = createPhraseSet([
 export const PROJECT_PREPOSITIONS = createPhraseSet([
   'on|for|in|under',
   'in connection with',
+  `[to_be|should_be] ${BILLED} to|under|against`,
+]);
+
+/** These give the topic of the work, and name the project only before "matter". */
+export const TOPIC_PREPOSITIONS = createPhraseSet([
+  're|regarding|concerning',
+  'related|relating|pertaining to',
+  'with|in respect|regard|regards|reference|relation to',
+  '[as] part of',
+]);
+
+/** These assign the entry only at the start of a phrase; "review invoice" ends a narrative. */
+export const PROJECT_COMMANDS = createPhraseSet([
+  'use|invoice',
+  'send it|that|this to',
+  '[its|thats|as] part of',
 ]);
 
 export const WORK_LEAD_INS = createPhraseSet([
@@ -148,12 +186,11 @@ export const POLITE_LEAD_INS = createPhraseSet([
   'please|lets|just|so|can_you|could_you|you_can|go_ahead_and|i_think',
 ]);
 
-export const NAME_ARTICLES = createPhraseSet(['the|our|my|that']);
+export const NAME_ARTICLES = createPhraseSet(['the|our|my|their|that']);
 
 /** A noun that announces a name or matter number. */
 export const NAME_LABELS = createPhraseSet([
   'matter|file|case|project|client [number|no|name]',
-  'client matter number',
   'matter|case of',
 ]);
 
@@ -164,8 +201,16 @@ export const MATTER_NOUNS = createWordSet(
 
 /** After "case" or "project", one of these makes a compound that starts the narrative. */
 export const COMPOUND_NOUNS = createWordSet(`
-  law management administration status strategy update updates plan planning team
-  timeline schedule budget calendar assessment evaluation kickoff closing
+  law management administration status strategy updates plan planning team
+  timeline schedule budget calendar assessment evaluation kickoff closing with
+`);
+
+/** Before one of these, "file" is the verb that starts the narrative. */
+export const WORDS_AFTER_FILE_VERB = createWordSet(`
+  a an the and our same amended revised proposed joint first second final monthly
+  motion motions notice notices complaint answer petition brief reply response
+  objection opposition application affidavit declaration certificate stipulation
+  proof claim appeal appearance order report statement schedules exhibits lien
 `);
 
 /** What can stand between a client and its project, in either order. */
@@ -197,6 +242,7 @@ export const GREETINGS = createPhraseSet([
 
 export const SIGN_OFFS = createPhraseSet([
   'please|thanks|thank_you|thats_it|thats_all|end_of_entry',
+  'thats it|all thanks|thank_you',
 ]);
 
 /** Dropped from the start of a narrative when fields precede it. */
@@ -206,6 +252,8 @@ export const NARRATIVE_LEAD_INS = createPhraseSet([
   'what i did was',
   'the work|task was',
   '[with] [the] narrative|description',
+  'with the|a note',
+  'it|that|this|which was',
 ]);
 
 /** These begin a narrative although they start with a connector. */
@@ -213,6 +261,9 @@ export const NARRATIVE_OPENINGS = createPhraseSet([
   'on [the|a] phone|call|calls|zoom|site|hold|conference_call|video_call',
   'of counsel',
 ]);
+
+/** These introduce the narrative only before a pause or a verb; "note to file" and "task list" are narratives. */
+export const NARRATIVE_LABELS = createPhraseSet(['note|notes|task|activity|to']);
 
 export const ENTRY_SEPARATORS = createPhraseSet([
   '[and] [then] [the|a] next|new|another|separate [time] entry [is]',

@@ -64,6 +64,7 @@ export const DENOMINATORS = new Map([
   ['tenth', 10],
   ['tenths', 10],
   ['10th', 10],
+  ['10ths', 10],
 ]);
 
 export const FRACTION_SYMBOLS = new Map([

@@ -12,7 +12,7 @@ export const UNIT_ADJECTIVES = createPhraseSet([
 export const WORDS_BEFORE_NARRATIVE_TIME = createWordSet(`
   the its his their than within every each per of after before by first last
   next past exceed exceeds exceeding exceeded least only between to from with
-  re regarding concerning requiring requires required allowing allows
+  re regarding concerning requiring requires required allowing allows additional
 `);
 
 /** The same, for the word after it. */

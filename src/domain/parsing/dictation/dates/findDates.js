@@ -25,14 +25,16 @@ export function findDates(tokens, today) {
     }
     const leadInStart = skipPhraseBackward(tokens, start, DATE_LEAD_INS);
     const hasOn = followsWord(tokens, start, 'on');
+    const opensEntry = start === 1 && tokens[0].key === 'from';
     return {
       ...date,
       type: 'date',
       start,
-      outerStart: Math.min(leadInStart, hasOn ? start - 1 : start),
+      outerStart: Math.min(leadInStart, hasOn || opensEntry ? start - 1 : start),
       outerEnd: date.end,
       hasLeadIn: leadInStart < start,
       hasOn,
+      isToday: tokens[start].key === 'today',
       isRecent: countDaysBetween(date.date, today) <= MAX_RECENT_DAY_COUNT,
     };
   });
@@ -95,6 +97,10 @@ function isLikelyDate(tokens, mention, { before, after }) {
   const isAboutOtherEvent = clauseKeys.some(key =>
     WORDS_ABOUT_OTHER_EVENTS.has(key),
   );
+  // "Today" changes no date, so it stays in "email following hearing today".
+  if (mention.isToday && !clauseKeys.some(isPastTense)) {
+    return false;
+  }
   if (form === 'relative') {
     return isTrailing || !isAboutOtherEvent;
   }

@@ -9,7 +9,7 @@ import {
   RANGE_LINKS,
   RANGE_OPENERS,
 } from '../../wordLists/timeWords';
-import { isDigits, readInteger } from '../numbers';
+import { isDigits, isYear, readInteger } from '../numbers';
 
 const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 const NAMED_TIMES = new Map([
@@ -40,7 +40,7 @@ function readSpokenMinutes(tokens, index) {
 function readHourAndMinutes(tokens, index) {
   const key = tokens[index]?.key ?? '';
   const written = /^([01]?\d|2[0-3])[:.]?([0-5]\d)$/.exec(key);
-  if (written) {
+  if (written && !isYear(key)) {
     const minutes = written[1] * 60 + Number(written[2]);
     return { minutes, end: index + 1, isExplicit: key.includes(':') };
   }

@@ -3,6 +3,7 @@ import { followsWord, getNextKey, getPreviousKey } from '../../tokens';
 import {
   APPROXIMATORS,
   DURATION_COMMANDS,
+  DURATION_LABELS,
   DURATION_LEAD_INS,
   DURATION_TRAILERS,
   SEQUENCE_MARKERS,
@@ -12,7 +13,7 @@ import { DETERMINERS, REFERENCE_NOUNS } from '../../wordLists/grammarWords';
 import { DOCUMENT_VERBS } from '../../wordLists/narrativeWords';
 import { ORDINAL_WORDS } from '../../wordLists/numberWords';
 import { TIMED_ACTIVITIES } from '../../wordLists/timeWords';
-import { skipLeadIn, skipPhrasesBackward } from '../layout';
+import { skipLabelBackward, skipLeadIn, skipPhrasesBackward } from '../layout';
 import { isArticle } from '../numbers';
 import { scanTokens } from '../tokenRanges';
 import { readClockRange } from './clockRanges';
@@ -55,9 +56,9 @@ function skipCommand(tokens, end, durationEnd) {
   const isCommand =
     end - start > 1 ||
     ['put', 'add'].includes(tokens[start].key) ||
-    ['to', 'against', 'under'].includes(nextKey) ||
-    (['on', 'for'].includes(nextKey) &&
-      ['bill', 'log', 'charge'].includes(tokens[start].key) &&
+    ['to', 'against'].includes(nextKey) ||
+    (['on', 'for', 'under'].includes(nextKey) &&
+      ['bill', 'log', 'charge', 'book'].includes(tokens[start].key) &&
       !isNoun);
   return isCommand && !tokens[end].followsPause ? start : end;
 }
@@ -76,6 +77,7 @@ function createMention(tokens, start, duration) {
   const amountStart = skipPhrasesBackward(tokens, start, APPROXIMATORS);
   const leadInStart = Math.min(
     skipLeadIn(tokens, amountStart, DURATION_LEAD_INS),
+    skipLabelBackward(tokens, amountStart, DURATION_LABELS),
     skipCommand(tokens, amountStart, duration.end),
   );
   const outerStart = followsWord(tokens, leadInStart, 'for')
@@ -93,6 +95,8 @@ function createMention(tokens, start, duration) {
       tokens[amountStart].key === 'another' ||
       skipPhraseBackward(tokens, outerStart, SEQUENCE_MARKERS) < outerStart,
     isAttribute,
+    // Bills itemize a narrative as "call (0.2); letter (0.3)".
+    isItemized: duration.form === 'decimal' && tokens[start].gap.endsWith('('),
   };
 }
 

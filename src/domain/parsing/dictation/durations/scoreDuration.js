@@ -161,7 +161,7 @@ function scoreRightSide(tokens, mention, { before, after, precedesPause }) {
 
 /** Returns a score that is MIN_DURATION_SCORE or more when mention can be the time worked. */
 export function scoreDuration(tokens, mention, surroundings) {
-  const { start, end, form, minutes } = mention;
+  const { start, end, form, minutes, isItemized } = mention;
   // A bare number counts only in "put 2 on the appeal".
   const isAssigned =
     minutes <= MAX_BARE_INTEGER_MINUTES &&
@@ -170,8 +170,6 @@ export function scoreDuration(tokens, mention, surroundings) {
   if (form === 'integer' && !isAssigned) {
     return 0;
   }
-  // Bills itemize a narrative as "call (0.2); letter (0.3)".
-  const isItemized = form === 'decimal' && tokens[start].gap.endsWith('(');
   return (
     FORM_SCORES[form] +
     scoreLeftSide(tokens, mention, surroundings) +

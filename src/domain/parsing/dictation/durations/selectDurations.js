@@ -1,4 +1,5 @@
 import { skipPhrase } from '../../phrases';
+import { APPROXIMATORS } from '../../wordLists/connectors';
 import { CORRECTION_MARKERS } from '../../wordLists/grammarWords';
 import {
   dropCorrected,
@@ -39,10 +40,11 @@ export function selectDurations(tokens, mentions, getSurroundings) {
     ...mention,
     score: scoreDuration(tokens, mention, getSurroundings(mention)),
   }));
-  // In "two, no, three hours" the first number has no unit yet.
+  // In "two, no, three hours" the first number has no unit yet; "Form 410, call it an hour" corrects nothing.
   const isCorrectable = ({ score, form, end }) =>
     score >= MIN_DURATION_SCORE ||
-    (form === 'integer' && skipPhrase(tokens, end, CORRECTION_MARKERS) > end);
+    (form === 'integer' && skipPhrase(tokens, end, CORRECTION_MARKERS) >
+ skipPhrase(tokens, end, APPROXIMATORS));
   return dropCorrected(linkCorrections(tokens, scoredMentions, isCorrectable))
     .map(applyCorrection)
     .filter(duration => duration.score >= MIN_DURATION_SCORE);

@@ -1,6 +1,7 @@
 /** Picks the one name that an entry is about, or none when that would be a guess. */
 import intersection from 'lodash-es/intersection';
 import maxBy from 'lodash-es/maxBy';
+import { overlaps } from '../layout';
 import { markNarrativeTokens } from '../narrativeTokens';
 import { STRENGTH, isWeakName } from './nameCandidates';
 import { findUnknownName } from './unknownName';
@@ -54,6 +55,21 @@ function isConflictingClient(client, name) {
   );
 }
 
+/** In "an hour on the Tillman matter reviewed supplier agreement" the known name only ends the narrative. */
+function followsUnknownName(entry, { start, position }) {
+  if (position.startsPhrase || position.hasPreposition || position.isAnnounced) {
+    return false;
+  }
+  const unknownName = findUnknownName(entry, []);
+  return (
+    unknownName?.end < start &&
+    unknownName.followsField &&
+    (unknownName.isLabeled ||
+      (unknownName.isDistinctive && unknownName.hasPreposition)) &&
+    !entry.names.some(name => overlaps(name, unknownName))
+  );
+}
+
 /** A whole name inside the narrative counts when nothing else names a project. */
 function chooseEmbeddedName(entry) {
   const wholeNames = entry.names.filter(
@@ -65,10 +81,11 @@ function chooseEmbeddedName(entry) {
   }
   const unknownName = findUnknownName(entry, []);
   const isOtherNameStated =
-    unknownName?.hasMatterNoun ||
+    unknownName?.isLabeled ||
     (unknownName?.isDistinctive && unknownName.followsField);
-  // "Lease rejection" in "cap on lease rejection damages" is a topic.
-  const isTopic = name.isOrdinary && !name.position.endsPhrase;
+  // "Cap on lease rejection damages" and "revise fee application" hold a topic, not "Lease Rejection" or "Fee Applications".
+  const isTopic =
+    name.isOrdinary && (!name.position.endsPhrase || name.similarity < 1);
   return isOtherNameStated || isTopic ? undefined : name;
 }
 
@@ -82,6 +99,9 @@ export function chooseName(entry) {
   const bestName = maxBy(namedNames, 'score');
   if (!bestName || isWholeNarrative(entry, bestName)) {
     return { name: chooseEmbeddedName(entry) };
+  }
+  if (followsUnknownName(entry, bestName)) {
+    return {};
   }
   const topNames = namedNames.filter(
     name => name.score > bestName.score - NEAR_TIE_SCORE,

@@ -71,7 +71,7 @@ function namesOtherProject(client, { names }, unknownName) {
   );
   const hasUnknownName =
     unknownName?.followsField &&
-    (unknownName.hasMatterNoun ||
+    (unknownName.isLabeled ||
       (unknownName.precedesField && unknownName.hasNarrative));
   return hasClosedName || hasUnknownName;
 }

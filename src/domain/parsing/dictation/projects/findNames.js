@@ -5,25 +5,30 @@ import {
   NAME_ARTICLES,
   NAME_LABELS,
   POLITE_LEAD_INS,
+  PROJECT_COMMANDS,
   PROJECT_LEAD_INS,
   PROJECT_PREPOSITIONS,
+  TOPIC_PREPOSITIONS,
   WORK_LEAD_INS,
 } from '../../wordLists/connectors';
 import { COMPANY_SUFFIXES } from '../../wordLists/nameWords';
-import { skipLeadIn } from '../layout';
+import { skipLabelBackward, skipLeadIn } from '../layout';
 import { joinCandidates } from './joinCandidates';
 import { createCandidate, isWeakName } from './nameCandidates';
 
-/** Returns the start of "matter" in "matter 1042". "Case administration" and "in case" hold no such label. */
+/** Returns the start of "matter" in "matter 1042". "Case administration", "in case" and "the case, X" hold no such label. */
 function skipLabel(tokens, candidate) {
   const { start, isMatterNumber } = candidate;
   const labelStart = skipPhraseBackward(tokens, start, NAME_LABELS);
-  const isIdiom =
-    !isMatterNumber && getPreviousKey(tokens, labelStart) === 'in';
+  const previousKey = getPreviousKey(tokens, labelStart);
+  const isInNarrative =
+    !isMatterNumber &&
+    (previousKey === 'in' ||
+      (previousKey !== undefined && tokens[start].followsPause));
   const isWrongKind =
     tokens[start - 1]?.key === 'client' &&
     !(candidate.firstPart ?? candidate).isClientOnly;
-  return isWeakName(candidate) || isIdiom || isWrongKind ? start : labelStart;
+  return isWeakName(candidate) || isInNarrative || isWrongKind ? start : labelStart;
 }
 
 /** Without a preposition, "call with client" and "review file" keep their noun. */
@@ -41,6 +46,14 @@ function skipWithinPhrase(tokens, end, phraseSet) {
     : skipPhraseBackward(tokens, end, phraseSet);
 }
 
+/** Returns the start of "on" in "on the appeal", or of "regarding" in "regarding the Smith matter". */
+function skipPreposition(tokens, end, candidate) {
+  const start = skipWithinPhrase(tokens, end, PROJECT_PREPOSITIONS);
+  return getNextKey(tokens, candidate.end) === 'matter'
+    ? Math.min(start, skipWithinPhrase(tokens, end, TOPIC_PREPOSITIONS))
+    : start;
+}
+
 /** Takes in an "Inc" or "LLC" that the stored name lacks. */
 function skipCompanySuffix(tokens, end) {
   return COMPANY_SUFFIXES.has(getNextKey(tokens, end)) &&
@@ -53,12 +66,11 @@ function skipCompanySuffix(tokens, end) {
 function createMention(tokens, candidate) {
   const labelStart = skipLabel(tokens, candidate);
   const articleStart = skipWithinPhrase(tokens, labelStart, NAME_ARTICLES);
-  const leadInStart = skipLeadIn(tokens, articleStart, PROJECT_LEAD_INS);
-  const prepositionStart = skipWithinPhrase(
-    tokens,
-    articleStart,
-    PROJECT_PREPOSITIONS,
+  const leadInStart = Math.min(
+    skipLeadIn(tokens, articleStart, PROJECT_LEAD_INS),
+    skipLabelBackward(tokens, articleStart, PROJECT_COMMANDS),
   );
+  const prepositionStart = skipPreposition(tokens, articleStart, candidate);
   const hasLeadIn = leadInStart < articleStart;
   const hasPreposition = prepositionStart < articleStart;
   const hasLabel =

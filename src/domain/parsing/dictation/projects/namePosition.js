@@ -1,18 +1,19 @@
-import last from 'lodash-es/last';
-import { getNextKey, getPreviousKey } from '../../tokens';
-import { COMPOUND_NOUNS, MATTER_NOUNS } from '../../wordLists/connectors';
+import { followsWord, getNextKey, getPreviousKey } from '../../tokens';
+import { COMPOUND_NOUNS, MATTER_NOUNS, WORDS_AFTER_FILE_VERB } from '../../wordLists/connectors';
 import {
   DETERMINERS,
   PREPOSITIONS,
   TITLES,
 } from '../../wordLists/grammarWords';
 import { DOCUMENT_VERBS } from '../../wordLists/narrativeWords';
+import { getFinalWord } from '../spokenTriggers';
 import {
   isNarrativeOpener,
   isOrdinaryWord,
   isPastTense,
   isVerbForm,
 } from '../wordClasses';
+import { isWeakName } from './nameCandidates';
 
 /**
  * @typedef {object} NamePosition Where a name stands.
@@ -51,7 +52,7 @@ function hasMatterNoun(tokens, mention, getSurroundings) {
     return true;
   }
   if (key === 'file') {
-    return hasArticle && isNarrativeOpener(next);
+    return hasArticle && !WORDS_AFTER_FILE_VERB.has(next.key);
   }
   return hasArticle ? !COMPOUND_NOUNS.has(next.key) : isPastTense(next.key);
 }
@@ -79,7 +80,7 @@ function continuesSentence(tokens, mention, after) {
   }
   const previous = tokens[outerStart - 1];
   const key = previous.triggerWord
-    ? last(previous.triggerWord.expansion.split(' '))
+    ? getFinalWord(previous.triggerWord)
     : previous.key;
   const isObject =
     DOCUMENT_VERBS.has(key) &&
@@ -101,7 +102,11 @@ function followsTo(tokens, { start }) {
 }
 
 function describePosition(tokens, mention, surroundings) {
-  const { hasLeadIn, hasLabel, hasPreposition } = mention;
+  const { hasLeadIn, hasLabel } = mention;
+  // "Work on disclosure statement" is a narrative, unless it holds a whole name.
+  const isWorkedOn =
+    isWeakName(mention) && followsWord(tokens, mention.outerStart, 'work');
+  const hasPreposition = mention.hasPreposition && !isWorkedOn;
   const isLeading = surroundings.before !== null;
   const isTrailing = surroundings.after !== null;
   const hasMatter = mention.outerEnd > mention.end;

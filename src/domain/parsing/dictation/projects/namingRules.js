@@ -4,6 +4,7 @@ import { getPreviousKey } from '../../tokens';
 import { MATTER_NOUNS } from '../../wordLists/connectors';
 import { PREPOSITIONS, REFERENCE_NOUNS } from '../../wordLists/grammarWords';
 import { WORK_WORDS } from '../../wordLists/narrativeWords';
+import { isYear } from '../numbers';
 import { isOrdinaryWord, isVerbForm } from '../wordClasses';
 import { STRENGTH, isMisheardWord, isWeakName } from './nameCandidates';
 
@@ -54,12 +55,11 @@ function isMatterNumberNamed(tokens, { start, end, position }) {
   if (position.isLeading) {
     return position.precedesNarrative || position.hasPreposition;
   }
-  const isYear = end - start === 1 && /^(?:19|20)\d\d$/.test(tokens[start].key);
   return (
     position.isTrailing &&
     tokens[end - 1].end - tokens[start].start >= MIN_BARE_NUMBER_LENGTH &&
     !REFERENCE_NOUNS.has(getPreviousKey(tokens, start)) &&
-    !isYear
+    !(end - start === 1 && isYear(tokens[start].key))
   );
 }
 

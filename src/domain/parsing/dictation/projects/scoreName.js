@@ -50,11 +50,12 @@ function scorePreposition(tokens, { start, hasArticle, position }) {
 }
 
 /** Part of a name outranks a whole name only after "2 hours on" or "charge it to". */
-function getMaxScore({ isWhole, strength, position }) {
+function getMaxScore({ isWhole, strength, position, surroundings }) {
   if (isWhole || position.isAnnounced) {
     return Infinity;
   }
-  if (position.isLeading && position.hasPreposition) {
+  const followsName = surroundings.before?.type === 'project';
+  if (position.isLeading && position.hasPreposition && !followsName) {
     return position.endsPhrase || position.precedesVerb
       ? Infinity
       : MAX_OPEN_ENDED_SCORE;

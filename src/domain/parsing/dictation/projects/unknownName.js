@@ -1,6 +1,7 @@
 import { getWordKey } from '../../names/nameKeys';
+import { skipPhraseBackward } from '../../phrases';
 import { getNextKey } from '../../tokens';
-import { MATTER_NOUNS } from '../../wordLists/connectors';
+import { MATTER_NOUNS, NAME_LABELS } from '../../wordLists/connectors';
 import { PREPOSITIONS } from '../../wordLists/grammarWords';
 import { isConnector } from '../layout';
 import { markMentions } from '../tokenRanges';
@@ -16,6 +17,12 @@ function isNameEnd(token) {
     MATTER_NOUNS.has(token.key) ||
     (PREPOSITIONS.has(token.key) && !isLink)
   );
+}
+
+/** Returns true at "9999" in "matter number 9999". */
+function isMatterNumber(tokens, start) {
+  const labelStart = skipPhraseBackward(tokens, start, NAME_LABELS);
+  return tokens[labelStart].key === 'matter' && /^\d/.test(tokens[start].key);
 }
 
 /** Reads the words at start that could be a name, or returns null when they run on like a sentence. */
@@ -41,7 +48,7 @@ function readName(tokens, start, isFieldToken) {
     ? {
         start,
         end,
-        hasMatterNoun,
+        isLabeled: hasMatterNoun || isMatterNumber(tokens, start),
         precedesField: outerEnd === tokens.length || isFieldToken[outerEnd],
         isDistinctive: !tokens
           .slice(start, end)
@@ -50,20 +57,20 @@ function readName(tokens, start, isFieldToken) {
     : null;
 }
 
-function isNamingPosition(name, hasPreposition) {
-  if (name.hasMatterNoun) {
+function isNamingPosition(name) {
+  if (name.isLabeled) {
     return true;
   }
   return name.followsField
-    ? hasPreposition || (name.precedesField && name.hasNarrative)
+    ? name.hasPreposition || (name.precedesField && name.hasNarrative)
     : name.isDistinctive && name.precedesField;
 }
 
 /**
  * Finds the words that stand where a project is named: after "2 hours on",
- * before "matter", or alone between fields while the narrative is elsewhere.
+ * next to "matter", or alone between fields while the narrative is elsewhere.
  * knownNames are the names of the entry that count as fields.
- * @returns {{ start, end, isDistinctive, hasMatterNoun, followsField, precedesField, hasNarrative } | null}
+ * @returns {{ start, end, isDistinctive, isLabeled, hasPreposition, followsField, precedesField, hasNarrative } | null}
  */
 export function findUnknownName({ tokens, otherMentions }, knownNames) {
   // A date inside the narrative is no field boundary.
@@ -86,9 +93,10 @@ export function findUnknownName({ tokens, otherMentions }, knownNames) {
     const name = words && {
       ...words,
       followsField,
+      hasPreposition,
       hasNarrative: wordCount > words.end - words.start,
     };
-    if (name && isNamingPosition(name, hasPreposition)) {
+    if (name && isNamingPosition(name)) {
       return name;
     }
     followsField = isFieldToken[index];
