@@ -22,6 +22,14 @@ export function parseTypedDraft(
   return parser.parseTypedEntry(text, { today: TODAY, expandedSpans })[0];
 }
 
+export function parseFieldText(
+  text,
+  { expandedSpans, ...workspaceChanges } = {},
+) {
+  const parser = createEntryParser({ ...WORKSPACE, ...workspaceChanges });
+  return parser.parseFieldText(text, { today: TODAY, expandedSpans });
+}
+
 /** Returns the lowercase words of text without the punctuation at their edges. */
 export function listWords(text) {
   return text

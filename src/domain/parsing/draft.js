@@ -3,6 +3,7 @@ import { resolveBillable } from '../entries/billable';
 import { roundUpDuration } from '../entries/hours';
 import { LIMITS } from '../records/validation';
 import { getTriggerDefaults } from '../triggerWords/triggerDefaults';
+import { rewriteText } from './rewriteText';
 
 const MAX_CANDIDATE_COUNT = 5;
 
@@ -14,14 +15,32 @@ export const NO_PROJECT = {
   unmatchedName: null,
 };
 
+function createNarrative(input, sourceRange, edits) {
+  const localEdits = sortBy(edits, 'start').map(
+    ({ start, end, triggerWord }) => ({
+      start: start - sourceRange.start,
+      end: end - sourceRange.start,
+      replacement: triggerWord?.expansion,
+    }),
+  );
+  return rewriteText(
+    input.slice(sourceRange.start, sourceRange.end),
+    localEdits,
+  );
+}
+
 /**
- * Builds a draft from what a parser read. minutes is unrounded, and
+ * Builds a draft from what a parser read in input. An edit `{ start, end,
+ * triggerWord? }` expands its trigger word or else leaves the narrative, and
+ * nameEdits also remove the unmatched name. minutes is unrounded, and
  * triggerSpans are the trigger words in use, each `{ start, triggerWord }`.
  * docs/voice-and-shorthand.md lists the fields of a draft.
  */
 export function createDraft(
+  input,
   {
-    narrative,
+    edits = [],
+    nameEdits = [],
     date,
     sourceRange,
     projectMatch = NO_PROJECT,
@@ -48,7 +67,10 @@ export function createDraft(
     projectId: project?.id ?? null,
     clientId: project?.clientId ?? clientId,
     durationMin,
-    narrative,
+    narrative: createNarrative(input, sourceRange, edits),
+    narrativeWithoutName:
+      unmatchedName &&
+      createNarrative(input, sourceRange, [...edits, ...nameEdits]),
     billable: resolveBillable({
       explicitBillable,
       triggerBillable,

@@ -3,11 +3,11 @@ import { indexTriggerWords } from '../triggerWords/findTriggerWords';
 import { readDictation } from './dictation/readDictation';
 import { createDraft } from './draft';
 import { getNameIndex } from './names/nameIndex';
+import { readFieldText } from './typing/readFieldText';
 import { readTypedEntry } from './typing/readTypedEntry';
 
 function refuseLongInput(input, today) {
   return {
-    narrative: input,
     date: today,
     sourceRange: { start: 0, end: input.length },
     warnings: [{ code: 'inputTooLong', maxLength: LIMITS.typedInputLength }],
@@ -15,7 +15,7 @@ function refuseLongInput(input, today) {
 }
 
 /**
- * Returns the two parsers, each of which returns one or more drafts. Creating
+ * Returns the parsers, each of which returns one or more drafts. Creating
  * them is cheap: the name index is built on the first parse, and again only
  * when clients or projects is a new array.
  */
@@ -36,7 +36,7 @@ export function createEntryParser({
             nameIndex: getNameIndex(clients, projects),
             triggerWordsByKey,
           });
-    return entries.map(entry => createDraft(entry, settings));
+    return entries.map(entry => createDraft(input, entry, settings));
   }
 
   return {
@@ -47,5 +47,7 @@ export function createEntryParser({
         today,
         expandedSpans,
       }),
+    parseFieldText: (text, { today, expandedSpans = [] }) =>
+      parse(readFieldText, text, { today, expandedSpans }),
   };
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   VOICE_CASES,
   WORKSPACE,
+  parseFieldText,
   parseTranscript,
   parseTypedDraft,
 } from '../../../test/parseEntries';
@@ -24,10 +25,13 @@ const wordArbitrary = fc.oneof(
   { arbitrary: fc.string({ unit: 'binary', maxLength: 4 }), weight: 1 },
 );
 const inputArbitrary = fc
-  .array(fc.tuple(wordArbitrary, fc.constantFrom(' ', ' ', ' ', ', ', '')), {
-    maxLength: 25,
-    size: 'max',
-  })
+  .array(
+    fc.tuple(wordArbitrary, fc.constantFrom(' ', ' ', ' ', ', ', '', '\n')),
+    {
+      maxLength: 25,
+      size: 'max',
+    },
+  )
   .map(parts => parts.flat().join(''));
 
 const listWordRuns = text => text.match(/[\p{L}\d]+/gu) ?? [];
@@ -43,6 +47,7 @@ function isSubsequence(words, sourceWords) {
 describe.each([
   ['dictation', parseTranscript],
   ['typed entry', (text, changes) => [parseTypedDraft(text, changes)]],
+  ['field text', parseFieldText],
 ])('any %s', (_, parse) => {
   function checkProperty(check) {
     fc.assert(fc.property(inputArbitrary, check), RUN_OPTIONS);

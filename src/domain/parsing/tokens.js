@@ -12,7 +12,8 @@ import { ABBREVIATIONS } from './wordLists/grammarWords';
  * @property {boolean} followsPause Punctuation that separates phrases precedes it.
  */
 
-const LETTER = String.raw`[a-z\u00c0-\u1fff\u3040-\ud7ff]`;
+// The Unicode blocks that hold letters; Hermes has no \p{L} in a pattern that is built at run time.
+const LETTER = String.raw`(?:[a-zªµº\u00c0-\u1fff\u2100-\u218f\u2c00-\ud7ff\uf900-\ufdff\ufe70-\uffdc]|[\ud800-\ud83b\ud840-\ud8bf][\udc00-\udfff])`;
 const TOKEN_PATTERN = new RegExp(
   [
     String.raw`[a-z](?:\.[a-z](?!${LETTER}))+`,
@@ -60,7 +61,7 @@ export function tokenize(input) {
       end: start + text.length,
       gap,
       isJoined:
- previousToken !== null && text[0] !== '.' && !/[\s,;—]|--/.test(gap),
+        previousToken !== null && text[0] !== '.' && !/[\s,;—]|--/.test(gap),
       followsPause,
     };
     tokens.push(previousToken);

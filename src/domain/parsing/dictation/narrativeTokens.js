@@ -58,7 +58,10 @@ function skipClosingClauses(tokens, { start, end }) {
 function skipNarrativeLabel(tokens, start) {
   const end = skipPhrase(tokens, start, NARRATIVE_LABELS);
   const next = tokens[end];
-  return next && (next.followsPause || DOCUMENT_VERBS.has(next.key) || isPastTense(next.key)) ? end : start;
+  return next &&
+    (next.followsPause || DOCUMENT_VERBS.has(next.key) || isPastTense(next.key))
+    ? end
+    : start;
 }
 
 /** Skips "for" in "2 hours for drafting". */
@@ -71,8 +74,8 @@ function skipNarrativeLeadIn(tokens, start, hasProject) {
     ['on', 'for'].includes(tokens[start].key) &&
     !isVerbForm(tokens[end]?.key ?? '');
   return isOpening || introducesName
- ? start
- : Math.max(end, skipNarrativeLabel(tokens, start));
+    ? start
+    : Math.max(end, skipNarrativeLabel(tokens, start));
 }
 
 /** Skips a final "thanks", but not that of "letter of thanks". */

@@ -84,5 +84,5 @@ export function readDictation(transcript, context) {
   const sourceRange = { start: 0, end: transcript.length };
   return entries.length > 0
     ? entries
-    : [{ narrative: '', date: today, sourceRange }];
+    : [{ edits: [sourceRange], date: today, sourceRange }];
 }

@@ -18,6 +18,10 @@ describe('connectors', () => {
     'two hours with regard to the lease dispute drafting notice',
     'Okay so um I worked on, uh, the lease dispute for like 2 hours drafting notice',
     'drafting notice (lease dispute) 2 hours or so',
+    "Here's one for the lease dispute, drafting notice, no more than 2 hours",
+    'drafting notice regarding the lease dispute matter, figure 2 hours',
+    'drafting notice and bill the lease dispute 2 hours start to finish',
+    'Note 2 hours on the lease dispute, task, drafting notice',
   ])('are removed from "%s"', transcript => {
     expect(parseSpokenDraft(transcript)).toMatchObject({
       projectId: 'project-lease',
@@ -32,6 +36,8 @@ describe('connectors', () => {
     'benchmark nurse spend',
     'prepare new entry for the docket',
     'finalize and file',
+    'review, finalize, and file',
+    'email to client following hearing today',
     'circulate draft to all',
     'check the filing and report on it',
     'UM coverage letter',
@@ -48,6 +54,8 @@ describe('connectors', () => {
     'file motion to compel',
     'on the phone with the clerk',
     'mark up',
+    'note to file',
+    're: settlement, emails with client',
     '$2.5 million claim (disputed)',
   ])('are not found at the start of "%s"', narrative => {
     expect(
@@ -127,6 +135,20 @@ describe('several entries', () => {
     });
   });
 
+  test.each([
+    ['another hour on the Smith estate', 'project-smith-estate', 60],
+    ['point three on Brennan intake', null, 18],
+  ])('are split before "and %s"', (words, projectId, durationMin) => {
+    expect(
+      parseTranscript(
+        `point five on the lease dispute call with client and ${words} drafted letter`,
+      ),
+    ).toMatchObject([
+      { narrative: 'call with client' },
+      { projectId, durationMin },
+    ]);
+  });
+
   test('report their own part of the transcript', () => {
     const transcript = 'one hour drafting next entry two hours reading';
     const sourceTexts = parseTranscript(transcript).map(({ sourceRange }) =>
@@ -148,6 +170,12 @@ test('marks the recognized words without their connectors', () => {
     ['trigger', 'semicolon tc'],
     ['billable', 'no charge'],
   ]);
+});
+
+test('drops the comma after a trigger word whose expansion runs on', () => {
+  expect(parseSpokenDraft('one hour semicolon TC, rent').narrative).toBe(
+    'Telephone conference with client regarding rent',
+  );
 });
 
 test('starts a timer on request', () => {

@@ -1,14 +1,13 @@
 import last from 'lodash-es/last';
 import maxBy from 'lodash-es/maxBy';
-import sortBy from 'lodash-es/sortBy';
 import sortedIndexBy from 'lodash-es/sortedIndexBy';
 import uniq from 'lodash-es/uniq';
-import { rewriteText } from '../rewriteText';
 import { getCharacterRange } from '../tokens';
 import { listWithCorrected } from './corrections';
 import { CERTAIN_DURATION_SCORE } from './durations/scoreDuration';
 import { markNarrativeTokens } from './narrativeTokens';
 import { chooseProject } from './projects/chooseProject';
+import { createUnknownMention } from './projects/findNames';
 import { findOpeningTrigger } from './spokenTriggers';
 import { listRuns } from './tokenRanges';
 
@@ -38,20 +37,6 @@ function sliceRanges(ranges, outerRange) {
   return ranges.slice(
     sortedIndexBy(ranges, outerRange, 'start'),
     sortedIndexBy(ranges, { start: outerRange.end }, 'start'),
-  );
-}
-
-function createNarrative(transcript, sourceRange, edits) {
-  const localEdits = sortBy(edits, 'start').map(
-    ({ start, end, triggerWord }) => ({
-      start: start - sourceRange.start,
-      end: end - sourceRange.start,
-      replacement: triggerWord?.expansion,
-    }),
-  );
-  return rewriteText(
-    transcript.slice(sourceRange.start, sourceRange.end),
-    localEdits,
   );
 }
 
@@ -85,12 +70,12 @@ export function readSpokenEntry(
   );
   const { usedNames, unmatchedRange } = projectChoice;
 
-  const isNarrative = markNarrativeTokens(
-    tokens,
-    [...otherMentions, ...usedNames.filter(name => name.isNamed)].flatMap(
-      listWithCorrected,
-    ),
-  );
+  const removedMentions = [
+    ...otherMentions,
+    ...usedNames.filter(name => name.isNamed),
+  ].flatMap(listWithCorrected);
+  const isNarrative = markNarrativeTokens(tokens, removedMentions);
+  const listRemovals = marks => listRuns(marks, false).map(toCharacterRange);
   const triggerSpans = [
     findOpeningTrigger(tokens, isNarrative.indexOf(true), triggerWordsByKey),
     ...tokens,
@@ -102,11 +87,21 @@ export function readSpokenEntry(
     unmatchedRange && toCharacterRange(unmatchedRange);
 
   return {
-    narrative: createNarrative(transcript, sourceRange, [
-      ...listRuns(isNarrative, false).map(toCharacterRange),
+    edits: [
+      ...listRemovals(isNarrative),
       ...sliceRanges(hesitationRanges, sourceRange),
       ...triggerSpans,
-    ]),
+    ],
+    // A misheard name is one of usedNames, so it is already removed or else narrative.
+    nameEdits:
+      unmatchedRange && !usedNames.includes(unmatchedRange)
+        ? listRemovals(
+            markNarrativeTokens(tokens, [
+              ...removedMentions,
+              createUnknownMention(tokens, unmatchedRange),
+            ]),
+          )
+        : [],
     date: date?.date ?? null,
     isDateLeading:
       date !== undefined && !isNarrative.slice(0, date.start).includes(true),

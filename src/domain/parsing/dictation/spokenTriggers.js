@@ -6,7 +6,12 @@ import { PREPOSITIONS, TRIGGER_PREFIXES } from '../wordLists/grammarWords';
 
 const MAX_SPELLED_TOKEN_COUNT = 8;
 
-export function getFinalWord({ expansion }) {
+/** Returns the one token that stands for a trigger word. Its key matches no word. */
+export function createTriggerToken(firstToken, { start, end, triggerWord }) {
+  return { ...firstToken, key: ';', start, end, triggerWord };
+}
+
+export function getFinalWord({ expansion = '' }) {
   return last(expansion.split(' '));
 }
 
@@ -62,13 +67,13 @@ export function mergeTriggerTokens(transcript, tokens, triggerWordsByKey) {
     const match =
       prefix && readTriggerWord(tokens, prefix.wordStart, triggerWordsByKey);
     if (match) {
-      mergedTokens.push({
-        ...token,
-        key: ';',
-        start: prefix.characterStart,
-        end: getTriggerEnd(transcript, tokens, match),
-        triggerWord: match.triggerWord,
-      });
+      mergedTokens.push(
+        createTriggerToken(token, {
+          start: prefix.characterStart,
+          end: getTriggerEnd(transcript, tokens, match),
+          triggerWord: match.triggerWord,
+        }),
+      );
     } else if (prefix) {
       const unknownTriggerWord = tokens[prefix.wordStart].text;
       mergedTokens.push({ ...token, unknownTriggerWord });

@@ -103,7 +103,9 @@ function indexWords(labels) {
   }
   return {
     postingsByWord,
-    getSimilarityIndex: once(() => createSimilarityIndex(Array.from(singleWords))),
+    getSimilarityIndex: once(() =>
+      createSimilarityIndex(Array.from(singleWords)),
+    ),
   };
 }
 

@@ -1,7 +1,9 @@
 import intersection from 'lodash-es/intersection';
+import last from 'lodash-es/last';
 import uniq from 'lodash-es/uniq';
 import { LIMITS } from '../../records/validation';
 import { isPrefixPosition } from '../../triggerWords/findTriggerWords';
+import { isNarrativeOpener, isOrdinaryWord } from '../dictation/wordClasses';
 import { NO_PROJECT } from '../draft';
 import { findLabelMatches } from '../names/labelMatches';
 import { isOpenProject } from '../names/nameIndex';
@@ -116,7 +118,10 @@ function matchPartialName(name, nameIndex) {
     matches.filter(match => match.similarity === 1).flatMap(getProjects),
   );
   if (exactMatch.project) {
-    return { projectMatch: exactMatch, isUncertain: true };
+    return {
+      projectMatch: exactMatch,
+      isUncertain: tokens.every(({ key }) => isOrdinaryWord(key)),
+    };
   }
   const { candidates } = createMatch(matches.flatMap(getProjects));
   return createUnknownMatch(name, candidates);
@@ -133,7 +138,9 @@ function readQuotedName(text, quotes, nameIndex) {
   for (const { name, length } of quotedNames
     .slice(0, MAX_CLOSING_QUOTE_COUNT)
     .reverse()) {
-    const projects = nameIndex.getWholeNames().projectsByExactKey.get(getExactKey(name));
+    const projects = nameIndex
+      .getWholeNames()
+      .projectsByExactKey.get(getExactKey(name));
     if (projects) {
       return { length, projectMatch: createMatch(projects) };
     }
@@ -149,6 +156,19 @@ function readQuotedName(text, quotes, nameIndex) {
     : { length, ...matchPartialName(name, nameIndex) };
 }
 
+/** Returns true at "v" and "Brown" in "Smith v. Brown". */
+function continuesCaseName(tokens, index) {
+  return [tokens[index - 1], tokens[index]].map(getWordKey).includes('v');
+}
+
+/** Returns true at "Roofing" in "Tillman Roofing", but not at "Call" in "Tillman Call with owner". */
+function continuesProperName(tokens, index) {
+  const token = tokens[index];
+  const isProperNoun =
+    token.gap === ' ' && /^[A-Z]/.test(token.text) && !isNarrativeOpener(token);
+  return isProperNoun || continuesCaseName(tokens, index);
+}
+
 function readUnquotedName(text, nameIndex) {
   const [untaggedText] = text.split(/\s[@;]|\s#\D|\n/, 1);
   const tokens = tokenize(untaggedText);
@@ -162,11 +182,18 @@ function readUnquotedName(text, nameIndex) {
     const length = closesBracket ? end + 1 : end;
     return { length, ...describeWholeName(text.slice(0, length), wholeName) };
   }
-  const wordEnd = tokens.findIndex(
-    (token, index) => index > 0 && !token.isJoined,
-  );
-  const length = tokens[(wordEnd === -1 ? tokens.length : wordEnd) - 1].end;
-  return { length, ...matchPartialName(text.slice(0, length), nameIndex) };
+  const readName = continuesName => {
+    const nextIndex = tokens.findIndex(
+      (token, index) =>
+        index > 0 && !token.isJoined && !continuesName(tokens, index),
+    );
+    const length = last(
+      nextIndex === -1 ? tokens : tokens.slice(0, nextIndex),
+    ).end;
+    return { length, ...matchPartialName(text.slice(0, length), nameIndex) };
+  };
+  const shortName = readName(continuesCaseName);
+  return shortName.isUnknown ? readName(continuesProperName) : shortName;
 }
 
 /** @returns {{ type: 'project', start, end, projectMatch, isUncertain?, isUnknown? }[]} */

@@ -1,11 +1,9 @@
 import last from 'lodash-es/last';
-import sortBy from 'lodash-es/sortBy';
 import uniqBy from 'lodash-es/uniqBy';
 import {
   findTriggerWords,
   keepOutsideSpans,
 } from '../../triggerWords/findTriggerWords';
-import { rewriteText } from '../rewriteText';
 import { findHashTags } from './hashTags';
 import { findProjectTags } from './projectTags';
 
@@ -42,16 +40,13 @@ export function readTypedEntry(
   const words = findTriggerWords(text, reservedSpans, triggerWordsByKey);
   const triggers = words
     .filter(word => word.triggerWord)
-    .map(word => ({
-      ...word,
-      type: 'trigger',
-      replacement: word.triggerWord.expansion,
-    }));
-  const spans = sortBy([...usedTags, ...hashTags, ...triggers], 'start');
+    .map(word => ({ ...word, type: 'trigger' }));
+  const edits = [...usedTags, ...hashTags, ...triggers];
   const hasOtherProjectTag = projectTags.length > usedTags.length;
 
   return {
-    narrative: rewriteText(text, spans),
+    edits,
+    nameEdits: projectTag?.isUnknown ? [projectTag] : [],
     date: today,
     sourceRange: { start: 0, end: text.length },
     projectMatch: projectTag?.projectMatch,
@@ -60,7 +55,7 @@ export function readTypedEntry(
     startsTimer: hashTags.some(tag => tag.type === 'timer'),
     triggerSpans: [...expandedSpans, ...triggers],
     spans: [
-      ...spans,
+      ...edits,
       ...expandedSpans.map(span => ({ ...span, type: 'trigger' })),
     ],
     uncertainFields:

@@ -101,6 +101,8 @@ describe('@ tags', () => {
 
   test.each([
     ['@Vandermeer call', 'Vandermeer'],
+    ['@Jones v. Brown call', 'Jones v. Brown'],
+    ['@Tillman Roofing Call with owner', 'Tillman Roofing'],
     ['@Data Breach Response call', 'Data Breach Response'],
     ['@OConnell Farms Boundary Survey', 'OConnell Farms Boundary Survey'],
     ['@"Warehouse Purchase" call', 'Warehouse Purchase'],

@@ -9,8 +9,7 @@ const STATEMENT =
 const BILLING_VERB =
   'bill|charge|log|put|put_down|record|book|enter|add|post|file|assign|allocate|attribute|apply|code|track|mark|tag|chalk|stick|throw|drop';
 const GREETING = '[ok|okay|so|alright]';
-const BILLED =
-  'billed|charged|logged|booked|recorded|allocated|filed';
+const BILLED = 'billed|charged|logged|booked|recorded|allocated|filed';
 
 /**
  * A run of these words between two fields, or between a field and the start or
@@ -263,7 +262,9 @@ export const NARRATIVE_OPENINGS = createPhraseSet([
 ]);
 
 /** These introduce the narrative only before a pause or a verb; "note to file" and "task list" are narratives. */
-export const NARRATIVE_LABELS = createPhraseSet(['note|notes|task|activity|to']);
+export const NARRATIVE_LABELS = createPhraseSet([
+  'note|notes|task|activity|to',
+]);
 
 export const ENTRY_SEPARATORS = createPhraseSet([
   '[and] [then] [the|a] next|new|another|separate [time] entry [is]',

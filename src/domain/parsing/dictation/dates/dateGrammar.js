@@ -95,8 +95,9 @@ function readMonthAndDay(tokens, index) {
   const monthIndex =
     day && (tokens[day.end]?.key === 'of' ? day.end + 1 : day.end);
   const month = day && MONTHS.get(getNextKey(tokens, monthIndex));
-  // In "point 5 January 4th" the month belongs to the number after it.
-  return month && !readOrdinal(tokens, monthIndex + 1)
+  // In "point 5 January 4" the month belongs to the number after it.
+  const hasDayAfter = month && readDay(monthIndex + 1)?.value <= 31;
+  return month && !hasDayAfter
     ? { month, day: day.value, end: monthIndex + 1 }
     : null;
 }

@@ -30,7 +30,10 @@ export function findDates(tokens, today) {
       ...date,
       type: 'date',
       start,
-      outerStart: Math.min(leadInStart, hasOn || opensEntry ? start - 1 : start),
+      outerStart: Math.min(
+        leadInStart,
+        hasOn || opensEntry ? start - 1 : start,
+      ),
       outerEnd: date.end,
       hasLeadIn: leadInStart < start,
       hasOn,

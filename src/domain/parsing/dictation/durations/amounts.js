@@ -35,6 +35,13 @@ function readCouple(tokens, index) {
     : null;
 }
 
+function readArticle(tokens, index) {
+  const { key } = tokens[index];
+  return isArticle(key) || key === 'another'
+    ? { value: 1, end: index + 1 }
+    : null;
+}
+
 /** Reads an amount; its form is undefined when it means nothing without a unit. */
 export function readAmount(tokens, index) {
   const fraction = readFraction(tokens, index);
@@ -51,7 +58,7 @@ export function readAmount(tokens, index) {
     withForm(fraction, fraction?.denominator === 10 ? 'tenths' : undefined) ??
     withForm(readInteger(tokens, index), 'integer') ??
     readCouple(tokens, index) ??
-    (isArticle(tokens[index].key) ? { value: 1, end: index + 1 } : null) ??
+    readArticle(tokens, index) ??
     readHomophone(tokens, index)
   );
 }

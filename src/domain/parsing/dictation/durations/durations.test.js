@@ -8,6 +8,8 @@ test.each([
   ['one and three quarters of an hour', 105],
   ['1/2h', 30],
   ['3/10', 18],
+  ['two 10ths', 12],
+  ['another hour', 60],
   ['1h30', 90],
   ['2 hours ten', 130],
   ['two hours and three tenths', 138],
@@ -38,6 +40,9 @@ test.each([
 test.each([
   ['review claim 12 point five', 'review claim 12'],
   ['conference re chapter eleven point five', 'conference re chapter eleven'],
+  ['prepare Form 410, call it point five', 'prepare Form 410'],
+  ['point five January 12 hearing prep', 'January 12 hearing prep'],
+  ['call with landlord.5', 'call with landlord'],
   ['review Exhibit A half an hour', 'review Exhibit A'],
   ['review Exhibit 3 1/2 hour', 'review Exhibit 3'],
   ['fee statement for December 30 minutes', 'fee statement for December'],
@@ -63,6 +68,8 @@ test.each([
   'summarize three hour deposition',
   'letter about the 48 hours notice',
   'review $2.5 million claim',
+  'review records from 2015 to 2018',
+  'review motion (.3); draft reply (1.2); call (.2)',
 ])('finds no duration in "%s"', narrative => {
   expect(parseSpokenDraft(`lease dispute ${narrative}`)).toMatchObject({
     durationMin: null,
@@ -86,6 +93,12 @@ test('takes the larger amount of an estimate and marks it uncertain', () => {
     durationMin: 180,
     uncertainFields: ['duration'],
   });
+});
+
+test('is certain of a duration before an unknown name', () => {
+  expect(
+    parseSpokenDraft('one point two on the Whitfield arbitration'),
+  ).toMatchObject({ durationMin: 72, uncertainFields: [] });
 });
 
 test('warns when two durations fit equally', () => {

@@ -17,7 +17,7 @@ import {
 } from '../../wordLists/timeWords';
 import { EDGE, isField } from '../layout';
 import { isArticle } from '../numbers';
-import { isNarrativeOpener } from '../wordClasses';
+import { isNarrativeOpener, isOrdinaryWord } from '../wordClasses';
 
 export const MIN_DURATION_SCORE = 3;
 export const CERTAIN_DURATION_SCORE = 5;
@@ -126,6 +126,17 @@ function scorePreviousWord(tokens, mention, after) {
   return isReference(tokens, mention, after) ? SIDE_SCORES.reference : 0;
 }
 
+/** Returns true at "on" in "point three on the Whitfield arbitration", whether or not the name is known. */
+function introducesName(tokens, index) {
+  const nameIndex = tokens[index + 1]?.key === 'the' ? index + 2 : index + 1;
+  const key = getNextKey(tokens, nameIndex);
+  return (
+    ['on', 'for'].includes(getNextKey(tokens, index)) &&
+    key !== undefined &&
+    !isOrdinaryWord(key)
+  );
+}
+
 /** Scores the narrative word after the mention. */
 function scoreNextWord(tokens, { end, form, hasLeadIn }, before) {
   const nextKey = getNextKey(tokens, end);
@@ -135,8 +146,11 @@ function scoreNextWord(tokens, { end, form, hasLeadIn }, before) {
   if (WORDS_AFTER_NARRATIVE_TIME.has(nextKey) || isRate || isPartOfSomething) {
     return SIDE_SCORES.measure;
   }
-  // After an unknown name, only the narrative that follows shows that "1.2" is a field.
   const isDecimal = ['decimal', 'spokenDecimal', 'tenths'].includes(form);
+  if ((isDecimal || form === 'unit') && introducesName(tokens, end)) {
+    return SIDE_SCORES.field;
+  }
+  // After an unknown name, only the narrative that follows shows that "1.2" is a field.
   return isDecimal && isNarrativeOpener(tokens[end])
     ? SIDE_SCORES.narrativeOpener
     : 0;

@@ -43,8 +43,9 @@ export function selectDurations(tokens, mentions, getSurroundings) {
   // In "two, no, three hours" the first number has no unit yet; "Form 410, call it an hour" corrects nothing.
   const isCorrectable = ({ score, form, end }) =>
     score >= MIN_DURATION_SCORE ||
-    (form === 'integer' && skipPhrase(tokens, end, CORRECTION_MARKERS) >
- skipPhrase(tokens, end, APPROXIMATORS));
+    (form === 'integer' &&
+      skipPhrase(tokens, end, CORRECTION_MARKERS) >
+        skipPhrase(tokens, end, APPROXIMATORS));
   return dropCorrected(linkCorrections(tokens, scoredMentions, isCorrectable))
     .map(applyCorrection)
     .filter(duration => duration.score >= MIN_DURATION_SCORE);

@@ -1,6 +1,7 @@
 /** Picks the one name that an entry is about, or none when that would be a guess. */
 import intersection from 'lodash-es/intersection';
 import maxBy from 'lodash-es/maxBy';
+import { PREPOSITIONS } from '../../wordLists/grammarWords';
 import { overlaps } from '../layout';
 import { markNarrativeTokens } from '../narrativeTokens';
 import { STRENGTH, isWeakName } from './nameCandidates';
@@ -57,7 +58,11 @@ function isConflictingClient(client, name) {
 
 /** In "an hour on the Tillman matter reviewed supplier agreement" the known name only ends the narrative. */
 function followsUnknownName(entry, { start, position }) {
-  if (position.startsPhrase || position.hasPreposition || position.isAnnounced) {
+  if (
+    position.startsPhrase ||
+    position.hasPreposition ||
+    position.isAnnounced
+  ) {
     return false;
   }
   const unknownName = findUnknownName(entry, []);
@@ -70,13 +75,28 @@ function followsUnknownName(entry, { start, position }) {
   );
 }
 
+/** Returns true for "Alvarez" in ";tc Alvarez re settlement". */
+function isTriggerObject(
+  tokens,
+  { start, end, strength, similarity, position },
+) {
+  return (
+    tokens[start - 1]?.triggerWord !== undefined &&
+    strength === STRENGTH.distinctive &&
+    similarity === 1 &&
+    (position.endsPhrase || PREPOSITIONS.has(tokens[end].key))
+  );
+}
+
 /** A whole name inside the narrative counts when nothing else names a project. */
 function chooseEmbeddedName(entry) {
-  const wholeNames = entry.names.filter(
-    name => name.strength === STRENGTH.whole && !name.isClosed,
+  const names = entry.names.filter(
+    name =>
+      !name.isClosed &&
+      (name.strength === STRENGTH.whole || isTriggerObject(entry.tokens, name)),
   );
-  const [name] = wholeNames;
-  if (!name || !wholeNames.every(other => sharesProject(other, name))) {
+  const [name] = names;
+  if (!name || !names.every(other => sharesProject(other, name))) {
     return undefined;
   }
   const unknownName = findUnknownName(entry, []);
@@ -91,8 +111,9 @@ function chooseEmbeddedName(entry) {
 
 /**
  * @param {{ tokens, names, otherMentions }} entry
- * @returns {{ name?, hasOtherProject? }} hasOtherProject says that name is a
- * client, and that the project said with it is not one of its open projects.
+ * @returns {{ name?, hasOtherProject?, hasUnknownName? }} hasOtherProject says that
+ * name is a client, and that the project said with it is not one of its open
+ * projects. hasUnknownName says that an unknown name outranks the known ones.
  */
 export function chooseName(entry) {
   const namedNames = entry.names.filter(name => name.isNamed);
@@ -101,7 +122,7 @@ export function chooseName(entry) {
     return { name: chooseEmbeddedName(entry) };
   }
   if (followsUnknownName(entry, bestName)) {
-    return {};
+    return { hasUnknownName: true };
   }
   const topNames = namedNames.filter(
     name => name.score > bestName.score - NEAR_TIE_SCORE,

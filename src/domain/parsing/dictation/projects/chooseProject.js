@@ -77,8 +77,11 @@ function namesOtherProject(client, { names }, unknownName) {
 }
 
 function isClearlyNamed(name) {
+  const { isLeading, precedesNarrative } = name.position;
   return (
-    name.isNamed && !isWeakName(name) && (name.isWhole || standsApart(name))
+    name.isNamed &&
+    !isWeakName(name) &&
+    (name.isWhole || standsApart(name) || (isLeading && precedesNarrative))
   );
 }
 
@@ -119,9 +122,9 @@ function resolveName(entry, name, hasOtherProject) {
  */
 export function chooseProject(tokens, names, otherMentions) {
   const entry = { tokens, names, otherMentions };
-  const { name, hasOtherProject } = chooseName(entry);
+  const { name, hasOtherProject, hasUnknownName } = chooseName(entry);
   if (!name) {
-    const isKnown = names.some(other => other.isNamed);
+    const isKnown = !hasUnknownName && names.some(other => other.isNamed);
     return leaveEmpty(entry, isKnown ? null : findUnknownName(entry, []));
   }
   const longerName = findLongerUnknownName(entry, name);

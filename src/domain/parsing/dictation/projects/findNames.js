@@ -2,6 +2,7 @@ import { findLabelMatches } from '../../names/labelMatches';
 import { skipPhraseBackward } from '../../phrases';
 import { getNextKey, getPreviousKey } from '../../tokens';
 import {
+  MATTER_NOUNS,
   NAME_ARTICLES,
   NAME_LABELS,
   POLITE_LEAD_INS,
@@ -28,7 +29,9 @@ function skipLabel(tokens, candidate) {
   const isWrongKind =
     tokens[start - 1]?.key === 'client' &&
     !(candidate.firstPart ?? candidate).isClientOnly;
-  return isWeakName(candidate) || isInNarrative || isWrongKind ? start : labelStart;
+  return isWeakName(candidate) || isInNarrative || isWrongKind
+    ? start
+    : labelStart;
 }
 
 /** Without a preposition, "call with client" and "review file" keep their noun. */
@@ -95,6 +98,14 @@ function createMention(tokens, candidate) {
     hasLabel,
     hasArticle: articleStart < labelStart,
   };
+}
+
+/** Adds the connectors on both sides of a name that is in no index, as in "on the Vandermeer matter". */
+export function createUnknownMention(tokens, { start, end }) {
+  const mention = createMention(tokens, { start, end, isWhole: true });
+  return MATTER_NOUNS.has(getNextKey(tokens, mention.end))
+    ? { ...mention, outerEnd: mention.end + 1 }
+    : mention;
 }
 
 /** Finds every reading of tokens as a client or project. The mentions overlap, and most are only narrative words. */

@@ -1,5 +1,9 @@
 import { followsWord, getNextKey, getPreviousKey } from '../../tokens';
-import { COMPOUND_NOUNS, MATTER_NOUNS, WORDS_AFTER_FILE_VERB } from '../../wordLists/connectors';
+import {
+  COMPOUND_NOUNS,
+  MATTER_NOUNS,
+  WORDS_AFTER_FILE_VERB,
+} from '../../wordLists/connectors';
 import {
   DETERMINERS,
   PREPOSITIONS,

@@ -114,6 +114,7 @@ test.each([
   'case administration',
   'review docket no. 1042',
   'research supplier agreement remedies',
+  'research whether fees can be billed to the trust',
 ])('takes no project from the narrative "%s"', narrative => {
   expect(parseSpokenDraft(`${narrative} 1 hour`)).toMatchObject({
     projectId: null,
@@ -155,6 +156,8 @@ test.each([
     'Tillman supplier agreement',
   ],
   ['drafted notice for the Vandermeer matter 2 hours', 'Vandermeer'],
+  ['2 hours on the Tillman matter reviewed supplier agreement', 'Tillman'],
+  ['matter 9999 2 hours call about the lease dispute', '9999'],
 ])('reports the unknown name in "%s"', (transcript, unmatchedName) => {
   expect(parseSpokenDraft(transcript)).toMatchObject({
     projectId: null,
@@ -177,6 +180,39 @@ test.each([
     });
   },
 );
+
+test.each([
+  '2 hours on the Vandermeer matter, drafted notice',
+  'drafted notice for the Vandermeer matter 2 hours',
+  'Vandermeer, 2 hours, drafted notice',
+])('also gives the narrative without the unknown name of "%s"', transcript => {
+  expect(parseSpokenDraft(transcript).narrativeWithoutName).toBe(
+    'drafted notice',
+  );
+});
+
+test('is certain of a unique word between the duration and the narrative', () => {
+  expect(parseSpokenDraft('point four Bluebird call')).toMatchObject({
+    projectId: 'project-bluebird',
+    uncertainFields: [],
+  });
+});
+
+test('keeps the topic of a message from a client in the narrative', () => {
+  const narrative = 'reviewed email from Harbor Co regarding lease dispute';
+
+  expect(parseSpokenDraft(`point two ${narrative}`).narrative).toBe(narrative);
+});
+
+test.each([
+  [
+    'on the lease dispute file general correspondence',
+    'general correspondence',
+  ],
+  ['on the lease dispute file notice of appeal', 'file notice of appeal'],
+])('tells the noun "file" from the verb in "%s"', (words, narrative) => {
+  expect(parseSpokenDraft(`2 hours ${words}`).narrative).toBe(narrative);
+});
 
 test('does not take the first narrative word as part of a name', () => {
   expect(
