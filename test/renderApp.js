@@ -16,8 +16,10 @@ const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 // Long enough for one sheet to close and the next to accept taps.
 const SETTLE_MS = 600;
 
-export function advanceTime(durationMs = SETTLE_MS) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+/** React renders when act ends, so time passes in two halves: timers that the first starts run in the second. */
+export async function advanceTime(durationMs = SETTLE_MS) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs / 2));
+  await act(() => jest.advanceTimersByTimeAsync(durationMs / 2));
 }
 
 async function mountApp(store, services) {

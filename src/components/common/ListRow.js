@@ -22,6 +22,7 @@ export function ListRow({
   valueVariant = 'body',
   valueColor = 'textSecondary',
 
+  maxLines,
   trailing,
   onPress,
   style,
@@ -43,11 +44,19 @@ export function ListRow({
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={[styles.content, !isStacked && styles.sideBySide]}>
         <View style={!isStacked && styles.titles}>
-          <AppText variant={titleVariant} color={titleColor}>
+          <AppText
+            variant={titleVariant}
+            color={titleColor}
+            numberOfLines={maxLines}
+          >
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="caption" color="textSecondary">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={maxLines}
+            >
               {subtitle}
             </AppText>
           )}

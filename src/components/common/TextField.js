@@ -57,6 +57,6 @@ export function TextField({
 const styles = StyleSheet.create({
   label: { paddingHorizontal: 14, paddingTop: 11, marginBottom: -6 },
   input: { minHeight: 44, paddingHorizontal: 14, paddingVertical: 10 },
-  multiline: { minHeight: 58, paddingTop: 0, marginTop: 14 },
+  multiline: { lineHeight: 22, minHeight: 58, paddingTop: 0, marginTop: 14 },
   action: { position: 'absolute', top: -3, right: 0 },
 });

@@ -22,6 +22,7 @@ function ProjectOption({ projectId, ...rowProps }) {
     <OptionRow
       leading={<ClientAvatar client={client} />}
       title={project.name}
+      maxLines={2}
       subtitle={formatProjectDetails(project, client)}
       {...rowProps}
     />

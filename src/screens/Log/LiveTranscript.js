@@ -8,6 +8,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
 import { Badge } from '../../components/common/Badge';
+import { BadgeRow } from '../../components/common/BadgeRow';
 import {
   BillableBadge,
   DurationBadge,
@@ -90,11 +91,13 @@ export function LiveTranscript() {
       </ScrollView>
       <View style={styles.fields}>
         {drafts.length > 0 && (
-          <RecognizedFields
-            draft={drafts.at(-1)}
-            entryNumber={drafts.length}
-            today={today}
-          />
+          <BadgeRow>
+            <RecognizedFields
+              draft={drafts.at(-1)}
+              entryNumber={drafts.length}
+              today={today}
+            />
+          </BadgeRow>
         )}
       </View>
     </>
@@ -103,5 +106,5 @@ export function LiveTranscript() {
 
 const styles = StyleSheet.create({
   transcript: { flexGrow: 0, minHeight: 102, maxHeight: 204 },
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, minHeight: 24 },
+  fields: { minHeight: 24 },
 });

@@ -102,6 +102,7 @@ export function ProjectField({ draft, onOpenPicker, ...chipProps }) {
     >
       <ListRow
         titleVariant="bodyBold"
+        maxLines={2}
         accessibilityHint={t('review.picker.title')}
         trailing={
           <ChevronsUpDown
