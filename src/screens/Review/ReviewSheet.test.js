@@ -174,6 +174,24 @@ describe('choosing a project', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  test('removes the unmatched name from the narrative', async () => {
+    await dictate(
+      await renderApp({ records: RECORDS }),
+      'An hour on the Zimmer matter, site visit',
+    );
+    await press('Lease Dispute');
+    expect(screen.getByLabelText('Narrative')).toHaveDisplayValue('site visit');
+  });
+
+  test('applies to the next draft with the same unmatched name', async () => {
+    await reviewText('@Zimmer #1h site visit\n@Zimmer #2h report');
+    await press('Lease Dispute');
+    await press('Save');
+    expect(
+      screen.getByRole('button', { name: /^Project, Lease Dispute/ }),
+    ).toBeOnTheScreen();
+  });
+
   test('remembers an unmatched name on request', async () => {
     const app = await renderApp({ records: RECORDS });
     await dictate(app, 'An hour on the Zimmer matter, site visit');
