@@ -4,7 +4,7 @@ import {
   HARBOR_RECORDS,
   TODAY,
 } from '../../../test/harborPractice';
-import { listLiveEntries, typeEntry } from '../../../test/logActions';
+import { dictate, listLiveEntries, typeEntry } from '../../../test/logActions';
 import {
   advanceTime,
   press,
@@ -74,6 +74,18 @@ describe('the week strip', () => {
     await typeEntry('@Lease Dispute #1h');
     await press('Save');
     expect(listLiveEntries(app)).toMatchObject([{ date: '2027-01-11' }]);
+  });
+
+  test('a spoken "today" overrides the tapped day for every entry', async () => {
+    const app = await renderWithEntries([]);
+    await press(/^Monday/);
+    await dictate(
+      app,
+      'Today an hour on the Lease Dispute drafting and then two hours on the Lease Dispute research',
+    );
+    expect(
+      Object.values(app.store.getState().drafts).map(draft => draft.date),
+    ).toEqual([TODAY, TODAY]);
   });
 
   test('returns to today from another week', async () => {

@@ -3,10 +3,8 @@ import { selectToday } from '../device/deviceSlice';
 import { selectEntryParser } from '../drafts/entryParserSelectors';
 import { reviewNewDrafts } from './openReview';
 
-function usesDefaultDate({ date, spans, startsTimer }, today) {
-  return (
-    date === today && !startsTimer && !spans.some(span => span.type === 'date')
-  );
+function hasDateSpan({ spans }) {
+  return spans.some(span => span.type === 'date');
 }
 
 /** defaultDate is the day shown on Log. It applies when the text names no date and starts no timer. */
@@ -14,12 +12,16 @@ function reviewParsedText({ text, source, defaultDate }, parseText) {
   return (dispatch, getState) => {
     const today = selectToday(getState());
     const parsedDrafts = parseText(selectEntryParser(getState()), today);
+    // A spoken "today" covers the entries that follow it.
+    const isTodayNamed = parsedDrafts.some(
+      draft => draft.date === today && hasDateSpan(draft),
+    );
+    const usesDefaultDate = draft =>
+      draft.date === today && !isTodayNamed && !draft.startsTimer;
     const fieldsList = parsedDrafts.map(parsedDraft => ({
       ...getParsedFields(parsedDraft, text),
       source,
-      date: usesDefaultDate(parsedDraft, today)
-        ? defaultDate
-        : parsedDraft.date,
+      date: usesDefaultDate(parsedDraft) ? defaultDate : parsedDraft.date,
     }));
     dispatch(reviewNewDrafts(fieldsList));
   };
