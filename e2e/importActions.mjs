@@ -6,13 +6,12 @@ export async function openImport(page) {
   await page.getByLabel('Rows to import').waitFor();
 }
 
-/** Opens Import and pastes lines from the clipboard. */
+/** Opens Import and pastes lines. The real clipboard is bypassed because parallel pages share it. */
 export async function pasteLines(page, lines) {
   await openImport(page);
-  await page.evaluate(
-    text => navigator.clipboard.writeText(text),
-    lines.join('\n'),
-  );
+  await page.evaluate(text => {
+    window.preview.services.clipboard.getText = async () => text;
+  }, lines.join('\n'));
   await pressButton(page, /^Paste$/);
 }
 

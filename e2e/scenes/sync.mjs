@@ -142,6 +142,7 @@ export const scenes = [
       const backupText = await downloadBackup(page);
       await deleteFirstProject(page);
       await pickBackupFile(page, renameEntries(backupText, 12));
+      await page.getByText('12 new').waitFor();
     },
   },
   {
@@ -151,6 +152,7 @@ export const scenes = [
       const backupText = await downloadBackup(page);
       await deleteFirstProject(page);
       await pickBackupFile(page, backupText);
+      await page.getByText('1 brought back').waitFor();
     },
   },
   {

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createEntry, HARBOR_RECORDS } from '../harborPractice';
-import { openTab, press, renderApp, runRowAction } from '../renderApp';
+import {
+  advanceTime,
+  openTab,
+  press,
+  renderApp,
+  runRowAction,
+} from '../renderApp';
 
 const RECORDS = { ...HARBOR_RECORDS, entries: [createEntry()] };
 const ENTRY_ROW = /Review notice/;
@@ -29,6 +35,8 @@ async function pickFile({ services }, content) {
   services.files.pickTextFile.mockResolvedValue(content);
   await openBackupScreen();
   await press('Restore from a file');
+  // The sheet ignores taps while it opens.
+  await advanceTime();
 }
 
 test('a backup restores the entries on a new device', async () => {

@@ -3,6 +3,7 @@ import { listEntries } from '../../src/domain/records/recordSet';
 import { createEntry, HARBOR_RECORDS } from '../harborPractice';
 import {
   advanceTime,
+  doubleTap,
   openTab,
   press,
   renderApp,
@@ -136,6 +137,7 @@ test('a paste of stored entries offers nothing to import', async () => {
 test('a paste with nothing new can be left without a question', async () => {
   await openImport();
   await pasteLines(['client,Harbor Co']);
+  await advanceTime();
   await press('Done');
   expect(screen.queryByLabelText(BOX)).toBeNull();
 });
@@ -208,4 +210,13 @@ test('new text withdraws the Undo of Clear, which would overwrite it', async () 
   await press('Clear');
   await typeText(BOX, DRAFT);
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('a double tap on Import does not leave the summary', async () => {
+  await openImport();
+  await pasteLines([CALL]);
+  await doubleTap(() =>
+    screen.getByRole('button', { name: /^(Import 1 valid row|Done)$/ }),
+  );
+  expect(screen.getByText('Imported 1 row')).toBeOnTheScreen();
 });

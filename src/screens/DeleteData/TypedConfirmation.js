@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
-import { ListRow, ValueRow } from '../../components/common/ListRow';
+import { ValueRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
@@ -62,7 +62,14 @@ export function TypedConfirmation({ asksAboutCloud, deletion, onConfirm }) {
 
           title={t('settings.deletion.heading')}
           message={t('settings.deletion.message')}
-        />
+        >
+          <Button
+            title={t('settings.deletion.backUp')}
+            icon={Archive}
+            variant="tint"
+            onPress={() => navigation.navigate('Backup')}
+          />
+        </WarningCard>
         {provider && !asksAboutCloud && (
           <Notice
             message={t(
@@ -81,11 +88,6 @@ export function TypedConfirmation({ asksAboutCloud, deletion, onConfirm }) {
               value={formatCount(count)}
             />
           ))}
-          <ListRow
-            icon={Archive}
-            title={t('settings.deletion.backUp')}
-            onPress={() => navigation.navigate('Backup')}
-          />
         </RowGroup>
       </ScrollContent>
     </Screen>

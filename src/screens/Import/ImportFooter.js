@@ -1,6 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
+import { TapGuard } from '../../components/common/TapGuard';
 import { useCountText } from '../../hooks/useCountText';
+
+/** Guarded because it takes the Import button's position. */
+function DoneButton({ variant, onLeave }) {
+  const { t } = useTranslation();
+  return (
+    <TapGuard>
+      <Button title={t('common.done')} variant={variant} onPress={onLeave} />
+    </TapGuard>
+  );
+}
 
 /** The screen's next step. rowCounts is that of the preview; isComplete means that no row is left to act on. */
 export function ImportFooter({
@@ -14,7 +25,7 @@ export function ImportFooter({
   const getCountText = useCountText();
 
   if (isComplete) {
-    return <Button title={t('common.done')} onPress={onLeave} />;
+    return <DoneButton onLeave={onLeave} />;
   }
   if (session.isImporting) {
     return (
@@ -36,7 +47,7 @@ export function ImportFooter({
     );
   }
   if (session.summary) {
-    return <Button title={t('common.done')} variant="tint" onPress={onLeave} />;
+    return <DoneButton variant="tint" onLeave={onLeave} />;
   }
   return <Button isDisabled title={t('importing.nothingToImport')} />;
 }

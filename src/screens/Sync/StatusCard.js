@@ -3,11 +3,13 @@ import Archive from 'lucide-react-native/icons/archive';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
+import { TapGuard } from '../../components/common/TapGuard';
 import { STATUS_APPEARANCE } from '../../components/sync/statusAppearance';
 import { useLastSyncText } from '../../components/sync/useLastSyncText';
 import { useProviderName } from '../../components/sync/useProviderName';
@@ -91,7 +93,9 @@ function CloudStatus({ status }) {
       {...STATUS_APPEARANCE[status]}
     >
       {QuestionButtons ? (
-        <QuestionButtons />
+        <TapGuard style={styles.answers}>
+          <QuestionButtons />
+        </TapGuard>
       ) : (
         <Button
           title={t('sync.syncNow')}
@@ -121,3 +125,5 @@ export function StatusCard({ onTurnOn }) {
     <CloudStatus status={status} />
   );
 }
+
+const styles = StyleSheet.create({ answers: { gap: 10 } });

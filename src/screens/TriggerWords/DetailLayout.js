@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { TapGuard } from '../../components/common/TapGuard';
 import { SPACING } from '../../theme/metrics';
 
 /** A header, scrolling content and one button, for a whole screen or a tablet's second pane. */
@@ -9,7 +10,7 @@ export function DetailLayout({ button, children, ...headerProps }) {
     <>
       <ScreenHeader {...headerProps} />
       <ScrollContent>{children}</ScrollContent>
-      <View style={styles.footer}>{button}</View>
+      <TapGuard style={styles.footer}>{button}</TapGuard>
     </>
   );
 }

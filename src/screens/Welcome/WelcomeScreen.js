@@ -15,6 +15,7 @@ import { Button } from '../../components/common/Button';
 import { Chip, ChipRow } from '../../components/common/Chip';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
+import { TapGuard } from '../../components/common/TapGuard';
 import { settingsChanged } from '../../store/settings/settingsSlice';
 import { MAX_COLUMN_WIDTH, SPACING } from '../../theme/metrics';
 import { PageDots } from './PageDots';
@@ -94,14 +95,16 @@ export function WelcomeScreen({ navigation }) {
       footer={
         <>
           <PageDots pageIndex={pageIndex} pageCount={PAGE_NAMES.length} />
-          <Button
-            title={t(
-              isLastPage
-                ? 'help.welcome.projects.add'
-                : 'help.welcome.continue',
-            )}
-            onPress={isLastPage ? addFirstProject : showNextPage}
-          />
+          <TapGuard resetKey={isLastPage}>
+            <Button
+              title={t(
+                isLastPage
+                  ? 'help.welcome.projects.add'
+                  : 'help.welcome.continue',
+              )}
+              onPress={isLastPage ? addFirstProject : showNextPage}
+            />
+          </TapGuard>
         </>
       }
     >
