@@ -51,7 +51,10 @@ function isPause(gap, previousToken) {
 export function tokenize(input) {
   const tokens = [];
   let previousToken = null;
-  for (const { 0: text, index: start } of input.matchAll(TOKEN_PATTERN)) {
+  // matchAll would copy and recompile the pattern for each of thousands of names.
+  let match;
+  while ((match = TOKEN_PATTERN.exec(input))) {
+    const { 0: text, index: start } = match;
     const gap = input.slice(previousToken?.end ?? 0, start);
     const followsPause = isPause(gap, previousToken);
     previousToken = {

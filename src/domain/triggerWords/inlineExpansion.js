@@ -6,7 +6,6 @@
 import sortBy from 'lodash-es/sortBy';
 import { LIMITS } from '../records/validation';
 import { findTriggerWords, indexTriggerWords } from './findTriggerWords';
-import { getTriggerDefaults } from './triggerDefaults';
 
 // These characters can continue a trigger word, so they do not end one.
 const JOINING_CHARACTERS = ['-', '_'];
@@ -112,18 +111,4 @@ export function applyTextEdit({
     ...expandedField,
     cursorIndex: endedWords.length > 0 ? editEnd + addedLength : null,
   };
-}
-
-/**
- * Expands the trigger words that remain in a narrative.
- * @returns {{ text, triggerBillable }} The default includes that of expandedSpans.
- */
-export function expandTriggerWords({ text, expandedSpans = [], triggerWords }) {
-  const field = { text, expandedSpans };
-  const expandedField = findKnownWords(field, triggerWords).reduceRight(
-    insertExpansion,
-    field,
-  );
-  const { triggerBillable } = getTriggerDefaults(expandedField.expandedSpans);
-  return { text: expandedField.text, triggerBillable };
 }

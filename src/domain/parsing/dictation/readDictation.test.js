@@ -21,6 +21,7 @@ describe('connectors', () => {
     "Here's one for the lease dispute, drafting notice, no more than 2 hours",
     'drafting notice regarding the lease dispute matter, figure 2 hours',
     'drafting notice and bill the lease dispute 2 hours start to finish',
+    'Please record the following for the lease dispute drafting notice, chalk up 2 hours',
     'Note 2 hours on the lease dispute, task, drafting notice',
   ])('are removed from "%s"', transcript => {
     expect(parseSpokenDraft(transcript)).toMatchObject({

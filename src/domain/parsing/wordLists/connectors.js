@@ -53,6 +53,8 @@ export const ENTRY_OPENINGS = createPhraseSet([
   `${GREETING} [make_a|a] note for|on`,
   `${GREETING} back|over|still on|to`,
   `${GREETING} next|first up`,
+  `${GREETING} [please] log|record|enter|add|note this|the_following`,
+  'remind me to',
 ]);
 
 export const APPROXIMATORS = createPhraseSet([
@@ -88,7 +90,7 @@ export const DURATION_LEAD_INS = createPhraseSet([
   'came|comes [out] to',
   '[it|that|which] adds|added up to',
   '[it|that|this|which|it_all|that_all|all_that|all_of_that|all_of_it|the_whole_thing|whole_thing|that_one] [only|probably] took|lasted [me|us]',
-  'it|that|this|which ran|ate_up|took_up|came_to|comes_to|came_out_to|takes',
+  'it|that|this|which ran|ate|ate_up|used|used_up|took_up|came_to|comes_to|came_out_to|takes',
   `${STATEMENT}|thatll_be|that_will_be|that_would_be|that_should_be`,
   'total_time|time_spent|time_taken|elapsed_time|time_elapsed|my_time|total_time_spent|duration [is|was|of]',
   'i|we was|were at|on it|that|this for',
@@ -98,12 +100,16 @@ export const DURATION_LEAD_INS = createPhraseSet([
   'put me|it|that|this [down] for|as|at',
   `bill|log|record|book|enter|mark ${OBJECT} [down] [as|at|for]`,
   'put down|in',
+  'chalk up',
+  '[lets] make it|that',
   `[${SUBJECT}] just finished|wrapped_up|did`,
   'give me',
 ]);
 
 /** These introduce a duration only at the start of a phrase; "revise figure" ends a narrative. */
-export const DURATION_LABELS = createPhraseSet(['figure|length|needed|note']);
+export const DURATION_LABELS = createPhraseSet([
+  'figure|length|needed|used|finished|note',
+]);
 
 /** Before a duration these are commands; in "privilege log" and "the bill" they are nouns. */
 export const DURATION_COMMANDS = createPhraseSet([
@@ -149,7 +155,7 @@ export const PROJECT_LEAD_INS = createPhraseSet([
   `${STATEMENT} [all|also] for|on|under|in|to`,
   '[it|that|this|which|that_one|this_one|all_of_that|the_time|time|same] [all] goes|should_go|can_go|belongs|relates to|on|under|against|in|with',
   'all for|on',
-  'thats|that_ones|this_ones|that_one_is|this_one_is|that_one_was|this_one_was|that_was|this_was|this_is [all]',
+  'thats|that_ones|this_ones|that_one_is|this_one_is|that_one_was|this_one_was|that_was|this_was|this_is|which_is [all]',
   'on behalf of',
   '[the] client|matter|project is|was',
 ]);
@@ -206,7 +212,7 @@ export const COMPOUND_NOUNS = createWordSet(`
 
 /** Before one of these, "file" is the verb that starts the narrative. */
 export const WORDS_AFTER_FILE_VERB = createWordSet(`
-  a an the and our same amended revised proposed joint first second final monthly
+  a an the and our same amended revised proposed joint monthly
   motion motions notice notices complaint answer petition brief reply response
   objection opposition application affidavit declaration certificate stipulation
   proof claim appeal appearance order report statement schedules exhibits lien
@@ -252,6 +258,7 @@ export const NARRATIVE_LEAD_INS = createPhraseSet([
   'the work|task was',
   '[with] [the] narrative|description',
   'with the|a note',
+  'work done|performed',
   'it|that|this|which was',
 ]);
 
@@ -263,7 +270,7 @@ export const NARRATIVE_OPENINGS = createPhraseSet([
 
 /** These introduce the narrative only before a pause or a verb; "note to file" and "task list" are narratives. */
 export const NARRATIVE_LABELS = createPhraseSet([
-  'note|notes|task|activity|to',
+  'note|notes|details|task|activity|to',
 ]);
 
 export const ENTRY_SEPARATORS = createPhraseSet([

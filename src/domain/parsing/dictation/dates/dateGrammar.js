@@ -95,9 +95,9 @@ function readMonthAndDay(tokens, index) {
   const monthIndex =
     day && (tokens[day.end]?.key === 'of' ? day.end + 1 : day.end);
   const month = day && MONTHS.get(getNextKey(tokens, monthIndex));
-  // In "point 5 January 4" the month belongs to the number after it.
+  // In "claim 5 January 4" and "point two December statement" the first number is no day.
   const hasDayAfter = month && readDay(monthIndex + 1)?.value <= 31;
-  return month && !hasDayAfter
+  return month && !hasDayAfter && tokens[index - 1]?.key !== 'point'
     ? { month, day: day.value, end: monthIndex + 1 }
     : null;
 }

@@ -25,14 +25,16 @@ export function findDates(tokens, today) {
     }
     const leadInStart = skipPhraseBackward(tokens, start, DATE_LEAD_INS);
     const hasOn = followsWord(tokens, start, 'on');
-    const opensEntry = start === 1 && tokens[0].key === 'from';
+    const opensWithFrom =
+      followsWord(tokens, start, 'from') &&
+      getPreviousKey(tokens, start - 1) === undefined;
     return {
       ...date,
       type: 'date',
       start,
       outerStart: Math.min(
         leadInStart,
-        hasOn || opensEntry ? start - 1 : start,
+        hasOn || opensWithFrom ? start - 1 : start,
       ),
       outerEnd: date.end,
       hasLeadIn: leadInStart < start,

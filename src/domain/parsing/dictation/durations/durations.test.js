@@ -42,6 +42,7 @@ test.each([
   ['conference re chapter eleven point five', 'conference re chapter eleven'],
   ['prepare Form 410, call it point five', 'prepare Form 410'],
   ['point five January 12 hearing prep', 'January 12 hearing prep'],
+  ['point five December fee statement', 'December fee statement'],
   ['call with landlord.5', 'call with landlord'],
   ['review Exhibit A half an hour', 'review Exhibit A'],
   ['review Exhibit 3 1/2 hour', 'review Exhibit 3'],
@@ -99,6 +100,14 @@ test('is certain of a duration before an unknown name', () => {
   expect(
     parseSpokenDraft('one point two on the Whitfield arbitration'),
   ).toMatchObject({ durationMin: 72, uncertainFields: [] });
+});
+
+test.each([
+  'drafted notice 0.5 bill it to Tillman Roofing',
+  'bill Tillman Roofing 0.5 for drafting notice',
+  'drafted notice point five Tillman Roofing',
+])('finds the duration beside the unknown name in "%s"', transcript => {
+  expect(parseSpokenDraft(transcript).durationMin).toBe(30);
 });
 
 test('warns when two durations fit equally', () => {

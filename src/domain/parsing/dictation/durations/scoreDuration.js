@@ -1,6 +1,13 @@
 /** Weighs whether an amount of time is the time worked: its form, plus what stands on each side. */
 import { LIMITS } from '../../../records/validation';
+import { skipPhrase } from '../../phrases';
 import { getNextKey, getPreviousKey } from '../../tokens';
+import {
+  NAME_ARTICLES,
+  NARRATIVE_LEAD_INS,
+  PROJECT_LEAD_INS,
+  PROJECT_PREPOSITIONS,
+} from '../../wordLists/connectors';
 import {
   PREPOSITIONS,
   REFERENCE_NOUNS,
@@ -44,6 +51,7 @@ const SIDE_SCORES = {
   leadIn: 2, // took 2 hours
   narrativeOpener: 2, // 1.2 drafted
   pause: 1,
+  rareWord: 1, // point three Tillman Roofing
   reference: -2, // section 2.5
   measure: -2, // 48 hours notice
   sentence: -3, // more than 40 hours
@@ -126,15 +134,14 @@ function scorePreviousWord(tokens, mention, after) {
   return isReference(tokens, mention, after) ? SIDE_SCORES.reference : 0;
 }
 
-/** Returns true at "on" in "point three on the Whitfield arbitration", whether or not the name is known. */
+/** Returns true at "on the Whitfield arbitration" and "bill it to Tillman", whether or not the name is known. */
 function introducesName(tokens, index) {
-  const nameIndex = tokens[index + 1]?.key === 'the' ? index + 2 : index + 1;
-  const key = getNextKey(tokens, nameIndex);
-  return (
-    ['on', 'for'].includes(getNextKey(tokens, index)) &&
-    key !== undefined &&
-    !isOrdinaryWord(key)
+  const linkEnd = Math.max(
+    skipPhrase(tokens, index, PROJECT_LEAD_INS),
+    skipPhrase(tokens, index, PROJECT_PREPOSITIONS),
   );
+  const key = getNextKey(tokens, skipPhrase(tokens, linkEnd, NAME_ARTICLES));
+  return linkEnd > index && key !== undefined && !isOrdinaryWord(key);
 }
 
 /** Scores the narrative word after the mention. */
@@ -151,9 +158,12 @@ function scoreNextWord(tokens, { end, form, hasLeadIn }, before) {
     return SIDE_SCORES.field;
   }
   // After an unknown name, only the narrative that follows shows that "1.2" is a field.
-  return isDecimal && isNarrativeOpener(tokens[end])
-    ? SIDE_SCORES.narrativeOpener
-    : 0;
+  const next =
+    tokens[skipPhrase(tokens, end, NARRATIVE_LEAD_INS)] ?? tokens[end];
+  if (isDecimal && isNarrativeOpener(next)) {
+    return SIDE_SCORES.narrativeOpener;
+  }
+  return isDecimal && !isOrdinaryWord(next.key) ? SIDE_SCORES.rareWord : 0;
 }
 
 function scoreLeftSide(tokens, mention, { before, after, followsPause }) {

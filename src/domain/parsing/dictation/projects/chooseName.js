@@ -4,6 +4,8 @@ import maxBy from 'lodash-es/maxBy';
 import { PREPOSITIONS } from '../../wordLists/grammarWords';
 import { overlaps } from '../layout';
 import { markNarrativeTokens } from '../narrativeTokens';
+import { isPastTense } from '../wordClasses';
+import { createUnknownMention } from './findNames';
 import { STRENGTH, isWeakName } from './nameCandidates';
 import { findUnknownName } from './unknownName';
 
@@ -56,23 +58,42 @@ function isConflictingClient(client, name) {
   );
 }
 
-/** In "an hour on the Tillman matter reviewed supplier agreement" the known name only ends the narrative. */
-function followsUnknownName(entry, { start, position }) {
-  if (
-    position.startsPhrase ||
-    position.hasPreposition ||
-    position.isAnnounced
-  ) {
+/** Returns whether unknownName is said as the project, as opposed to only standing where one could. */
+function isStated(tokens, unknownName) {
+  return (
+    unknownName.isLabeled ||
+    (unknownName.isDistinctive &&
+      (unknownName.followsField ||
+        createUnknownMention(tokens, unknownName).hasLeadIn))
+  );
+}
+
+/** Returns whether name may be only the last words of the narrative, as in "hearing on asset sale". */
+function couldEndNarrative(name) {
+  const { startsPhrase, hasPreposition, isAnnounced } = name.position;
+  if (startsPhrase || name.hasLeadIn || name.isMatterNumber) {
     return false;
   }
-  const unknownName = findUnknownName(entry, []);
   return (
-    unknownName?.end < start &&
-    unknownName.followsField &&
-    (unknownName.isLabeled ||
-      (unknownName.isDistinctive && unknownName.hasPreposition)) &&
-    !entry.names.some(name => overlaps(name, unknownName))
+    !name.isWhole || (!isAnnounced && (name.isOrdinary || !hasPreposition))
   );
+}
+
+/** Returns true for "an hour on Tillman, …", but not for "an hour on indemnity research for …". */
+function statesUnknownName(entry) {
+  const { tokens, names } = entry;
+  const unknownName = findUnknownName(entry, []);
+  if (!unknownName?.isDistinctive || !isStated(tokens, unknownName)) {
+    return false;
+  }
+  const { start, end, isLabeled, hasPreposition, precedesField } = unknownName;
+  const endsPhrase =
+    precedesField || tokens[end].followsPause || isPastTense(tokens[end].key);
+  // The "Project" of "Project Falcon" is no label for the words before it.
+  const touchesKnownName = names.some(
+    name => name.isNamed && overlaps(name, { start, end: end + 1 }),
+  );
+  return !touchesKnownName && (isLabeled || (hasPreposition && endsPhrase));
 }
 
 /** Returns true for "Alvarez" in ";tc Alvarez re settlement". */
@@ -101,8 +122,7 @@ function chooseEmbeddedName(entry) {
   }
   const unknownName = findUnknownName(entry, []);
   const isOtherNameStated =
-    unknownName?.isLabeled ||
-    (unknownName?.isDistinctive && unknownName.followsField);
+    unknownName !== null && isStated(entry.tokens, unknownName);
   // "Cap on lease rejection damages" and "revise fee application" hold a topic, not "Lease Rejection" or "Fee Applications".
   const isTopic =
     name.isOrdinary && (!name.position.endsPhrase || name.similarity < 1);
@@ -121,7 +141,7 @@ export function chooseName(entry) {
   if (!bestName || isWholeNarrative(entry, bestName)) {
     return { name: chooseEmbeddedName(entry) };
   }
-  if (followsUnknownName(entry, bestName)) {
+  if (couldEndNarrative(bestName) && statesUnknownName(entry)) {
     return { hasUnknownName: true };
   }
   const topNames = namedNames.filter(

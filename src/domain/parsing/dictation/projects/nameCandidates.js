@@ -1,7 +1,11 @@
 import { listUnique } from '../../listUnique';
 import { isOpenProject } from '../../names/nameIndex';
 import { getWordKey } from '../../names/nameKeys';
-import { GENERIC_NAME_WORDS, LINK_WORDS } from '../../wordLists/nameWords';
+import {
+  GENERIC_NAME_WORDS,
+  LINK_WORDS,
+  NAME_HOMOPHONES,
+} from '../../wordLists/nameWords';
 import { WORK_WORDS } from '../../wordLists/narrativeWords';
 import { isOrdinaryWord } from '../wordClasses';
 
@@ -100,12 +104,21 @@ function getStrength(match, contentKeys, isOrdinary) {
     : STRENGTH.ordinaryWord;
 }
 
-function describeRecords(matches) {
-  const labels = matches.map(match => match.label);
-  const projects = listUnique(labels.flatMap(label => label.projects)).filter(
-    isOpenProject,
+/** A work word, a number or a letter, also when it is heard as "be" or "see". */
+function isFragmentWord(key) {
+  return (
+    WORK_WORDS.has(key) || NAME_HOMOPHONES.has(key) || /^(?:\d+|.)$/.test(key)
   );
-  const namedClientIds = labels.flatMap(label => label.clientIds);
+}
+
+function describeRecords(matches) {
+  const allProjects = [];
+  const namedClientIds = [];
+  for (const { label } of matches) {
+    allProjects.push(...label.projects);
+    namedClientIds.push(...label.clientIds);
+  }
+  const projects = listUnique(allProjects).filter(isOpenProject);
   const clientIds = listUnique([
     ...namedClientIds,
     ...projects.map(project => project.clientId),
@@ -150,8 +163,6 @@ export function createCandidate(tokens, { start, end, matches }) {
     isWhole,
     isOrdinary,
     isMatterNumber: match.label.kind === 'number',
-    isFragment:
-      !isWhole &&
-      contentKeys.every(key => WORK_WORDS.has(key) || /^(?:\d+|.)$/.test(key)),
+    isFragment: !isWhole && contentKeys.every(isFragmentWord),
   };
 }

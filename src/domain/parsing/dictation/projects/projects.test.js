@@ -74,6 +74,15 @@ test.each([
   ).toBeNull();
 });
 
+test('does not take "be" for a correction to "Series B"', () => {
+  expect(
+    parseSpokenDraft(
+      '2 hours on the will contest client call that should be no charge',
+      createWorkspace('Will Contest', 'Series B Financing'),
+    ).projectId,
+  ).toBe('Will Contest');
+});
+
 test('corrects only the client of a project', () => {
   expect(
     parseSpokenDraft(
@@ -136,6 +145,13 @@ test.each([
   });
 });
 
+test.each([
+  '2 hours on indemnity research for the lease dispute',
+  'worked on indemnity rider for the lease dispute 2 hours',
+])('does not take the rare word in "%s" for an unknown name', transcript => {
+  expect(parseSpokenDraft(transcript).projectId).toBe('project-lease');
+});
+
 test('selects a project inside the narrative without removing it', () => {
   expect(
     parseSpokenDraft('reviewed the supplier agreement 2 hours'),
@@ -157,6 +173,7 @@ test.each([
   ],
   ['drafted notice for the Vandermeer matter 2 hours', 'Vandermeer'],
   ['2 hours on the Tillman matter reviewed supplier agreement', 'Tillman'],
+  ['2 hours on Whitfield, research for the patent case', 'Whitfield'],
   ['matter 9999 2 hours call about the lease dispute', '9999'],
 ])('reports the unknown name in "%s"', (transcript, unmatchedName) => {
   expect(parseSpokenDraft(transcript)).toMatchObject({
