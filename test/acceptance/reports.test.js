@@ -270,6 +270,13 @@ describe('summary and groups', () => {
     expect(screen.getByDisplayValue('Call clerk')).toBeOnTheScreen();
   });
 
+  test('shortens the grouping chips in a narrow row', async () => {
+    await openReports();
+    const chip = screen.getByRole('button', { name: 'By client' });
+    fireEvent(chip, 'layout', { nativeEvent: { layout: { width: 288 } } });
+    expect(chip).toHaveTextContent('Client');
+  });
+
   test('invites the first entry', async () => {
     await openReports({ records: {} });
     expect(screen.getByText('No time logged yet.')).toBeOnTheScreen();

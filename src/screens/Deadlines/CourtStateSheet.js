@@ -1,10 +1,9 @@
 import sortBy from 'lodash-es/sortBy';
 import uniq from 'lodash-es/uniq';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { EmptyState } from '../../components/common/EmptyState';
+import { EmptyListText } from '../../components/common/EmptyListText';
 import { OptionRow } from '../../components/common/OptionRow';
 import { Sheet } from '../../components/common/Sheet';
 import { SheetList } from '../../components/common/SheetList';
@@ -64,12 +63,7 @@ function CourtStatePage({ onDone }) {
         keyExtractor={String}
         renderItem={renderState}
         ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            tone="neutral"
-            title={t('deadlines.state.noMatch')}
-            message={t('deadlines.state.noMatchMessage')}
-          />
+          <EmptyListText>{t('deadlines.state.noMatch')}</EmptyListText>
         }
       />
     </SheetPage>

@@ -57,6 +57,15 @@ test('splits all-time hours by billable status', async () => {
   expect(screen.getByText('1.5 billable · 0.5 non-billable')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Lease Dispute with Port Authority', 0],
+  ['Lease Dispute with the Port Authority of New York', 1],
+])('the name "%s" is repeated %i times', async (name, expectedCount) => {
+  const { store } = await renderLeaseDetail();
+  await changeRecords(store, { projects: [{ id: 'lease', name }] });
+  expect(screen.queryAllByText('Full name')).toHaveLength(expectedCount);
+});
+
 test('deleting an entry removes its row', async () => {
   await renderLeaseDetail({ entries: ENTRIES });
   await runRowAction(/Draft answer/, 'delete');

@@ -7,7 +7,7 @@ import {
   renderLeaseDetail,
   renderProjectsTab,
 } from '../../../test/projectScreens';
-import { pickDate, press, typeText } from '../../../test/renderApp';
+import { pickDate, press, renderApp, typeText } from '../../../test/renderApp';
 import { LIMITS } from '../../domain/records/validation';
 import { selectProjects } from '../../store/projects/projectSelectors';
 
@@ -53,6 +53,15 @@ test('opens a new project after Save', async () => {
   await typeText('Client', 'Reyes Family');
   await press('Save');
   expect(screen.getByRole('heading', { name: 'Probate' })).toBeOnTheScreen();
+});
+
+test('returns to Log after Save when Log opened the form', async () => {
+  await renderApp();
+  await press(/^Add your projects/);
+  await typeText('Project name', 'Probate');
+  await typeText('Client', 'Reyes Family');
+  await press('Save');
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,9 +1,8 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText } from '../../components/common/AppText';
 import { Divider } from '../../components/common/Divider';
+import { EmptyListText } from '../../components/common/EmptyListText';
 import { OptionRow } from '../../components/common/OptionRow';
 import { SheetList } from '../../components/common/SheetList';
 import { SheetPage } from '../../components/common/SheetPage';
@@ -70,9 +69,7 @@ function OptionsPage({ kind, findRecords, selectedId, onSelect, onBack }) {
           </>
         }
         ListEmptyComponent={
-          <AppText color="textSecondary" isCentered style={styles.empty}>
-            {t(`reports.filter.${kind}.noMatches`)}
-          </AppText>
+          <EmptyListText>{t(`reports.filter.${kind}.noMatches`)}</EmptyListText>
         }
       />
     </SheetPage>
@@ -97,5 +94,3 @@ export function ProjectOptionsPage({ clientId, ...pageProps }) {
     <OptionsPage kind="project" findRecords={findProjects} {...pageProps} />
   );
 }
-
-const styles = StyleSheet.create({ empty: { padding: 32 } });

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { countDaysBetween } from '../../../domain/dates/calendarDate';
+import {
+  countDaysBetween,
+  isCurrentYear,
+} from '../../../domain/dates/calendarDate';
 import { createGroupClassifier } from '../../../domain/projects/projectGroups';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { selectToday } from '../../../store/device/deviceSlice';
@@ -26,7 +29,6 @@ export function useDueBadge({ status, dueDate }) {
       dueDate === today ? t('common.today') : formatDate(dueDate, 'medium');
     return { title, tone: 'warning', label };
   }
-  const isCurrentYear = dueDate.slice(0, 4) === today.slice(0, 4);
-  const title = formatDate(dueDate, isCurrentYear ? 'short' : 'shortWithYear');
-  return { title, tone: 'neutral', label };
+  const dateStyle = isCurrentYear(dueDate, today) ? 'short' : 'shortWithYear';
+  return { title: formatDate(dueDate, dateStyle), tone: 'neutral', label };
 }
