@@ -152,7 +152,7 @@ export const scenes = [
       const backupText = await downloadBackup(page);
       await deleteFirstProject(page);
       await pickBackupFile(page, backupText);
-      await page.getByText('1 brought back').waitFor();
+      await page.getByText('1 recovered').waitFor();
     },
   },
   {
