@@ -2,13 +2,10 @@
  * A calendar date is a `YYYY-MM-DD` string with no time zone. Such strings
  * sort and compare in date order.
  */
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { isExists } from 'date-fns/isExists';
-import { startOfWeek } from 'date-fns/startOfWeek';
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const NOON_HOUR = 12;
+const MS_PER_DAY = 86400000;
 
 function padNumber(number, length) {
   return String(number).padStart(length, '0');
@@ -40,30 +37,39 @@ export function toLocalDate(date) {
   return new Date(year, month - 1, day, NOON_HOUR);
 }
 
-export function isCalendarDate(value) {
-  if (typeof value !== 'string' || !CALENDAR_DATE_PATTERN.test(value)) {
-    return false;
-  }
-  const [year, month, day] = splitCalendarDate(value);
-  return isExists(year, month - 1, day);
+// Arithmetic uses UTC, where every day exists and has 24 hours; a device's zone may skip one.
+function toUtcMs(date) {
+  const [year, month, day] = splitCalendarDate(date);
+  return Date.UTC(year, month - 1, day);
 }
 
 export function addCalendarDays(date, dayCount) {
-  return toCalendarDate(addDays(toLocalDate(date), dayCount));
+  return new Date(toUtcMs(date) + dayCount * MS_PER_DAY)
+    .toISOString()
+    .slice(0, 10);
+}
+
+/** A day that does not exist, such as February 30, overflows into another. */
+export function isCalendarDate(value) {
+  return (
+    typeof value === 'string' &&
+    CALENDAR_DATE_PATTERN.test(value) &&
+    addCalendarDays(value, 0) === value
+  );
 }
 
 /** Returns a negative count when endDate is before startDate. */
 export function countDaysBetween(startDate, endDate) {
-  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+  return (toUtcMs(endDate) - toUtcMs(startDate)) / MS_PER_DAY;
 }
 
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(date) {
-  return toLocalDate(date).getDay();
+  return new Date(toUtcMs(date)).getUTCDay();
 }
 
 export function getWeekStart(date, weekStartsOn) {
-  return toCalendarDate(startOfWeek(toLocalDate(date), { weekStartsOn }));
+  return addCalendarDays(date, -((getWeekday(date) - weekStartsOn + 7) % 7));
 }
 
 export function listWeekDates(weekStart) {
