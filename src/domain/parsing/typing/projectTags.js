@@ -106,7 +106,7 @@ function describeWholeName(name, { projectMatch }) {
   return projectMatch ? { projectMatch } : createUnknownMatch(name);
 }
 
-/** Matches a name that is no whole label: a unique part of one selects its project, and a similar one is offered. */
+/** Matches a name that is no whole label: a unique part of one selects its project or client, and a similar one is offered. */
 function matchPartialName(name, nameIndex) {
   const tokens = tokenize(name);
   const matches =
@@ -117,11 +117,9 @@ function matchPartialName(name, nameIndex) {
   const exactMatch = createMatch(
     matches.filter(match => match.similarity === 1).flatMap(getProjects),
   );
-  if (exactMatch.project) {
-    return {
-      projectMatch: exactMatch,
-      isUncertain: tokens.every(({ key }) => isOrdinaryWord(key)),
-    };
+  const isOrdinary = tokens.every(({ key }) => isOrdinaryWord(key));
+  if (exactMatch.project || (exactMatch.clientId && !isOrdinary)) {
+    return { projectMatch: exactMatch, isUncertain: isOrdinary };
   }
   const { candidates } = createMatch(matches.flatMap(getProjects));
   return createUnknownMatch(name, candidates);

@@ -179,3 +179,11 @@ test('marks each tag and trigger word', () => {
     ['duration', '#6m'],
   ]);
 });
+
+test("a word unique to one client selects it and offers the client's projects", () => {
+  expect(parseTypedDraft('@Kessler call')).toMatchObject({
+    clientId: 'client-kessler',
+    candidateProjectIds: ['project-lien', 'project-osha', 'project-elm'],
+    warnings: [],
+  });
+});

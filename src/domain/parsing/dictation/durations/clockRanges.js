@@ -24,13 +24,14 @@ const OFFSET_MINUTES = new Map([
   ['quarter to', -15],
 ]);
 
-/** Reads the minutes of "two thirty" or "nine oh five". */
+/** Reads the minutes of "two thirty" or "nine oh five"; "10-11" is two times. */
 function readSpokenMinutes(tokens, index) {
   const key = getNextKey(tokens, index);
   const hasZero = key === 'oh' || key === 'o';
   const number = key && readInteger(tokens, hasZero ? index + 1 : index);
   const isMinutes =
     number?.value < 60 &&
+    !(isDigits(key) && tokens[index].isJoined) &&
     (hasZero || number.value >= 10) &&
     !MINUTE_UNITS.has(tokens[number.end]?.key);
   return isMinutes ? number : null;

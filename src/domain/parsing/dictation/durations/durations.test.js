@@ -23,6 +23,7 @@ test.each([
   ['from nine thirty to eleven fifteen', 105],
   ['between 10 and noon', 120],
   ['9:15-11 a.m.', 105],
+  ['9-11am', 120],
   ['from 11 p.m. to 1 a.m.', 120],
   ['started at 2 and finished at 3:30', 90],
   ['20 minutes no 40', 40],
