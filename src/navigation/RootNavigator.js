@@ -13,26 +13,10 @@ import { useTheme } from '../context/ThemeContext';
 import { ListeningPanel } from '../screens/Log/ListeningPanel';
 import { ReviewSheet } from '../screens/Review/ReviewSheet';
 import { selectSettings } from '../store/settings/settingsSlice';
-import { DEADLINE_ROUTES } from './routes/deadlineRoutes';
-import { IMPORT_ROUTES } from './routes/importRoutes';
-import { PROJECT_ROUTES } from './routes/projectRoutes';
-import { REPORT_ROUTES } from './routes/reportRoutes';
-import { SETTINGS_ROUTES } from './routes/settingsRoutes';
-import { SYNC_ROUTES } from './routes/syncRoutes';
-import { TabNavigator } from './TabNavigator';
+import { ROUTES } from './routes';
 import { useReminderNavigation } from './useReminderNavigation';
 
 const Stack = createNativeStackNavigator();
-
-const ROUTES = {
-  Tabs: TabNavigator,
-  ...PROJECT_ROUTES,
-  ...DEADLINE_ROUTES,
-  ...REPORT_ROUTES,
-  ...IMPORT_ROUTES,
-  ...SYNC_ROUTES,
-  ...SETTINGS_ROUTES,
-};
 
 // A toast clears the tab bar or a screen's footer, and on Log also the entry field.
 const TOAST_OFFSET = 76;
