@@ -3,8 +3,16 @@ export function openTab(page, name) {
 }
 
 /** Presses the visible button whose accessible name contains name, or matches it when it is a RegExp. */
-export function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
+export async function pressButton(page, name) {
+  const button = page.getByRole('button', { name }).last();
+
+  // Playwright scrolls the page while it retries a click that the double-tap guard blocks.
+  const element = await button.elementHandle();
+  await page.waitForFunction(
+    node => getComputedStyle(node).pointerEvents !== 'none',
+    element,
+  );
+  await button.click();
 }
 
 /** Picks `YYYY-MM-DD` or `HH:mm` in an open date picker dialog. */

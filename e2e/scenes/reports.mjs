@@ -1,4 +1,5 @@
 import { openTab, pressButton } from '../actions.mjs';
+import { closeSheet } from '../logActions.mjs';
 
 const choose = (page, name) => page.getByRole('radio', { name }).last().click();
 
@@ -53,8 +54,7 @@ export const scenes = [
     async run(page) {
       await page.getByPlaceholder('Type an entry…').fill('Call clerk #0.2h');
       await pressButton(page, 'Review typed entry');
-      await page.getByLabel('Narrative').waitFor();
-      await page.mouse.click(10, 10);
+      await closeSheet(page);
       await openTab(page, 'Reports');
     },
   },

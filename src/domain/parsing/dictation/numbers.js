@@ -1,5 +1,5 @@
 /** Each reader returns `{ value, end }` for the number that starts at index, or null. */
-import { getNextKey } from '../tokens';
+import { getNextKey, getPreviousKey } from '../tokens';
 import {
   DENOMINATORS,
   FRACTION_SYMBOLS,
@@ -137,6 +137,14 @@ function readDecimalDigits(tokens, index) {
     : { ...first, value: first.value / 10 };
 }
 
+/** "To point five" opens a phrase only as a misheard 2.5; "for point five" and "free point five" are ordinary speech. */
+function readOpeningHomophone(tokens, index) {
+  const isOpening = getPreviousKey(tokens, index) === undefined;
+  return isOpening && !['for', 'free'].includes(tokens[index].key)
+    ? readHomophone(tokens, index)
+    : null;
+}
+
 /** Reads "point five", "one point two" or "zero point 25". */
 export function readSpokenDecimal(tokens, index) {
   const { key } = tokens[index];
@@ -150,7 +158,7 @@ export function readSpokenDecimal(tokens, index) {
   }
   const whole = ZERO_WORDS.has(key)
     ? { value: 0, end: index + 1 }
-    : readInteger(tokens, index);
+    : (readInteger(tokens, index) ?? readOpeningHomophone(tokens, index));
   if (!whole || !DECIMAL_POINTS.includes(getNextKey(tokens, whole.end))) {
     return null;
   }

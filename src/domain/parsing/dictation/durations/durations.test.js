@@ -20,6 +20,8 @@ test.each([
   ['8.3 hours', 498],
   ['point ate', 48],
   ['to and a half hours', 150],
+  ['to point five hours', 150],
+  ['for point five hours', 30],
   ['from nine thirty to eleven fifteen', 105],
   ['between 10 and noon', 120],
   ['9:15-11 a.m.', 105],
