@@ -21,7 +21,9 @@ function reviewParsedText({ text, source, defaultDate }, parseText) {
     const fieldsList = parsedDrafts.map(parsedDraft => ({
       ...getParsedFields(parsedDraft, text),
       source,
-      date: usesDefaultDate(parsedDraft) ? defaultDate : parsedDraft.date,
+      date: usesDefaultDate(parsedDraft)
+        ? (defaultDate ?? today)
+        : parsedDraft.date,
     }));
     dispatch(reviewNewDrafts(fieldsList));
   };

@@ -6,6 +6,7 @@ import {
   NUMBER_HOMOPHONES,
   NUMBER_WORDS,
   ORDINAL_WORDS,
+  WORDS_BEFORE_TO_AMOUNT,
   ZERO_WORDS,
 } from '../wordLists/numberWords';
 import { HOUR_UNITS } from '../wordLists/timeWords';
@@ -137,12 +138,19 @@ function readDecimalDigits(tokens, index) {
     : { ...first, value: first.value / 10 };
 }
 
-/** "To point five" opens a phrase only as a misheard 2.5; "for point five" and "free point five" are ordinary speech. */
-function readOpeningHomophone(tokens, index) {
-  const isOpening = getPreviousKey(tokens, index) === undefined;
-  return isOpening && !['for', 'free'].includes(tokens[index].key)
-    ? readHomophone(tokens, index)
-    : null;
+/** Reads the misheard 2 of "to point five hours", but not the preposition of "comes to point five" or "reply to point two". */
+function readWholeHomophone(tokens, index) {
+  const { key } = tokens[index];
+  const previousKey = getPreviousKey(tokens, index);
+  if (previousKey === undefined) {
+    return ['for', 'free'].includes(key) ? null : readHomophone(tokens, index);
+  }
+  const isNumber =
+    key === 'to' &&
+    HOUR_UNITS.has(getNextKey(tokens, index + 3)) &&
+    !WORDS_BEFORE_TO_AMOUNT.has(previousKey) &&
+    !readInteger(tokens, index - 1);
+  return isNumber ? readHomophone(tokens, index) : null;
 }
 
 /** Reads "point five", "one point two" or "zero point 25". */
@@ -158,7 +166,7 @@ export function readSpokenDecimal(tokens, index) {
   }
   const whole = ZERO_WORDS.has(key)
     ? { value: 0, end: index + 1 }
-    : (readInteger(tokens, index) ?? readOpeningHomophone(tokens, index));
+    : (readInteger(tokens, index) ?? readWholeHomophone(tokens, index));
   if (!whole || !DECIMAL_POINTS.includes(getNextKey(tokens, whole.end))) {
     return null;
   }
@@ -167,7 +175,11 @@ export function readSpokenDecimal(tokens, index) {
   const isMixedStyle =
     isDigits(key) && whole.value > 0 && !isDigits(tokens[whole.end + 1]?.key);
   return digits && !isMixedStyle
-    ? { ...digits, value: whole.value + digits.value }
+    ? {
+        ...digits,
+        value: whole.value + digits.value,
+        isHomophone: whole.isHomophone || digits.isHomophone,
+      }
     : null;
 }
 

@@ -72,3 +72,9 @@ export const FRACTION_SYMBOLS = new Map([
   ['½', 0.5],
   ['¾', 0.75],
 ]);
+
+/** After these, "to" introduces an amount, as in "round it up to point five". */
+export const WORDS_BEFORE_TO_AMOUNT = createWordSet(`
+  it that this time up down out close equal limited come comes came amounts
+  amounted change changed round rounded rounds reduce reduced cut set bump
+`);

@@ -125,3 +125,10 @@ test('warns of a duration over 24 hours and keeps it', () => {
     warnings: [{ code: 'durationTooLong' }],
   });
 });
+
+test.each([
+  'drafted notice came to point five hours',
+  'point five drafted response to point two',
+])('does not read the preposition in "%s" as 2', phrase => {
+  expect(parseSpokenDraft(`lease dispute ${phrase}`).durationMin).toBe(30);
+});
