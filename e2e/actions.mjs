@@ -2,16 +2,22 @@ export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }
 
+/** Runs in the page. */
+async function waitForPointerEvents(element) {
+  while (
+    !element.disabled &&
+    getComputedStyle(element).pointerEvents === 'none'
+  ) {
+    await new Promise(resolve => setTimeout(resolve, 50));
+  }
+}
+
 /** Presses the visible button whose accessible name contains name, or matches it when it is a RegExp. */
 export async function pressButton(page, name) {
   const button = page.getByRole('button', { name }).last();
 
   // Playwright scrolls the page while it retries a click that the double-tap guard blocks.
-  const element = await button.elementHandle();
-  await page.waitForFunction(
-    node => getComputedStyle(node).pointerEvents !== 'none',
-    element,
-  );
+  await button.evaluate(waitForPointerEvents);
   await button.click();
 }
 
