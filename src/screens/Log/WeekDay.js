@@ -9,6 +9,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useStyles } from '../../hooks/useStyles';
 import { selectToday } from '../../store/device/deviceSlice';
 import { selectTotalsOnDate } from '../../store/entries/entrySelectors';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 
 const TEXT_PROPS = {
@@ -64,6 +65,7 @@ const createStyles = ({ colors }) =>
   StyleSheet.create({
     day: {
       flex: 1,
+      minWidth: MIN_TARGET_SIZE,
       alignItems: 'center',
       paddingVertical: 6,
       overflow: 'hidden',

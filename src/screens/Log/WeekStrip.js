@@ -69,4 +69,7 @@ export function WeekStrip({ date, onSelectDate }) {
   );
 }
 
-const styles = StyleSheet.create({ strip: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  // On a narrow screen the days extend evenly into the screen padding.
+  strip: { flexDirection: 'row', justifyContent: 'center' },
+});
