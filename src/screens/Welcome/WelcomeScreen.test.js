@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderApp, restartApp } from '../../../test/renderApp';
+import {
+  press,
+  renderApp,
+  restartApp,
+  typeText,
+} from '../../../test/renderApp';
 
 function launchFirstRun() {
   return renderApp({ settings: { hasSeenWelcome: false } });
@@ -43,6 +48,15 @@ test.each([
   await reachLastPage();
   await press(buttonName);
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+});
+
+test('saving the first project opens Log', async () => {
+  await reachLastPage();
+  await press('Add your first project');
+  await typeText('Project name', 'Lease Dispute');
+  await typeText('Client', 'Harbor Co');
+  await press('Save');
+  expectLog();
 });
 
 test('going back from the first project opens Log', async () => {
