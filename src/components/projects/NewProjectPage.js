@@ -9,9 +9,9 @@ import {
 } from '../../store/projects/projectSelectors';
 import { saveProjectForm } from '../../store/projects/saveProjectForm';
 import { Button } from '../common/Button';
-import { FormTextField } from '../common/FormTextField';
 import { SheetPage } from '../common/SheetPage';
 import { ClientNameField } from './ClientNameField';
+import { ProjectNameField } from './ProjectNameField';
 
 /** A sheet page that creates a project, and its client when that is new. */
 export function NewProjectPage({
@@ -46,14 +46,8 @@ export function NewProjectPage({
         />
       }
     >
-      <FormTextField
+      <ProjectNameField
         control={control}
-        name="name"
-        label={t('review.picker.projectName')}
-        placeholder={t('review.picker.projectNamePlaceholder')}
-        autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('clientName')}
       />
       <ClientNameField

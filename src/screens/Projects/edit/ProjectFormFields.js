@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { ClientNameField } from '../../../components/projects/ClientNameField';
+import { ProjectNameField } from '../../../components/projects/ProjectNameField';
 import {
   getDeadlineDate,
   listOpenDeadlines,
@@ -41,15 +42,9 @@ export function ProjectFormFields({ form, deadlines = [], isNew }) {
   const { control, setFocus } = form;
   return (
     <>
-      <FormTextField
+      <ProjectNameField
         control={control}
-        name="name"
-        label={t('review.picker.projectName')}
-        placeholder={t('review.picker.projectNamePlaceholder')}
         autoFocus={isNew}
-        autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('clientName')}
       />
       <ClientNameField
